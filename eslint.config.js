@@ -58,6 +58,8 @@ export default defineConfig(
     rules: {
       // TypeScript already checks these, and faster.
       'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/named': 'off',
       'import/default': 'off',
       'import/export': 'off',
       'import/no-named-as-default': 'off',

@@ -1,0 +1,48 @@
+import { defineText } from '../define-text';
+
+export const common = defineText({
+  en: {
+    back: 'Back',
+    cancel: 'Cancel',
+    close: 'Close',
+    continue: 'Continue',
+    retry: 'Retry',
+    undo: 'Undo',
+    loading: 'Loading…',
+    noNetwork: 'No connection. Check your network and try again.',
+    serverError: 'The server has a problem. Try again in a moment.',
+    offlineWillSync: 'Offline – will sync',
+    tabs: { feed: 'Feed', favourites: 'Favourites', profile: 'Profile', settings: 'Settings' },
+  },
+  fr: {
+    back: 'Retour',
+    cancel: 'Annuler',
+    close: 'Fermer',
+    continue: 'Continuer',
+    retry: 'Réessayer',
+    undo: 'Annuler',
+    loading: 'Chargement…',
+    noNetwork: 'Pas de connexion. Vérifiez votre réseau et réessayez.',
+    serverError: 'Le serveur rencontre un problème. Réessayez dans un instant.',
+    offlineWillSync: 'Hors ligne – envoi différé',
+    tabs: { feed: 'Offres', favourites: 'Favoris', profile: 'Profil', settings: 'Réglages' },
+  },
+  mg: {
+    back: 'Hiverina',
+    cancel: 'Aoka ihany',
+    close: 'Hidiana',
+    continue: 'Tohizana',
+    retry: 'Andramo indray',
+    undo: 'Averina',
+    loading: 'Andraso kely…',
+    noNetwork: 'Tsy misy fifandraisana. Jereo ny tambajotra dia andramo indray.',
+    serverError: 'Misy olana ny mpizara. Andramo indray afaka kelikely.',
+    offlineWillSync: 'Tsy misy fifandraisana – halefa avy eo',
+    tabs: {
+      feed: 'Tolotra',
+      favourites: 'Ankafizina',
+      profile: 'Mombamomba',
+      settings: 'Fikirana',
+    },
+  },
+});

@@ -1,0 +1,3 @@
+import { defineText } from '../define-text';
+
+export const profile = defineText({ en: {}, fr: {}, mg: {} });
