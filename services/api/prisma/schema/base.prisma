@@ -1,0 +1,13 @@
+// The SQL migrations define the database. These models describe it to the client, and a test keeps
+// the two in step.
+
+generator client {
+  provider            = "prisma-client"
+  output              = "../../src/generated"
+  moduleFormat        = "esm"
+  importFileExtension = "ts"
+}
+
+datasource db {
+  provider = "postgresql"
+}
