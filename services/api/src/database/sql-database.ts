@@ -3,9 +3,9 @@ export interface Sql {
    * One statement, with `$1`… placeholders. A timestamp comes back as a Date and a bigint as a
    * number. Cast an array of enums to `text[]`.
    */
-  query<Row = Record<string, unknown>>(text: string, values?: unknown[]): Promise<Row[]>;
+  query: <Row = Record<string, unknown>>(text: string, values?: unknown[]) => Promise<Row[]>;
   /** Several statements with no placeholders. Returns the rows of the last. */
-  exec<Row = Record<string, unknown>>(script: string): Promise<Row[]>;
+  exec: <Row = Record<string, unknown>>(script: string) => Promise<Row[]>;
 }
 
 /** Plain SQL, the same on PostgreSQL, on the embedded database and through a local server. */

@@ -15,7 +15,7 @@ import { RootModule } from './root.module.ts';
 import { webBuild } from './web-build.ts';
 
 const markReply: RequestHandler = (_request, response, next) => {
-  response.setHeader(API_MARK_HEADER, '1').setHeader('Cache-Control', 'no-store');
+  response.setHeader(API_MARK_HEADER, '1').setHeader('Cache-Control', 'private, no-cache');
   next();
 };
 
@@ -43,7 +43,6 @@ export async function createApp(
     { logger, bodyParser: false, abortOnError: false },
   );
   app.set('trust proxy', surroundings.settings.trustProxy);
-  app.set('etag', false);
   app.use('/api/v1', markReply);
   app.use('/api', compression());
   app.useBodyParser('json', { limit: MAX_BODY_BYTES });
