@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { SamplesService } from './samples/samples.service.ts';
 
-@Module({})
+@Module({ providers: [SamplesService] })
 export class IngestionModule {}
