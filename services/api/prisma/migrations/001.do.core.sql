@@ -74,3 +74,9 @@ CREATE TABLE favourites (
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (user_id, offer_id)
 );
+
+-- Has its one row once a production server has opened the database. A local server, which prints
+-- sign-in codes, then refuses it.
+CREATE TABLE production_mark (
+  opened boolean PRIMARY KEY DEFAULT true CHECK (opened)
+);

@@ -11,3 +11,9 @@ generator client {
 datasource db {
   provider = "postgresql"
 }
+
+model ProductionMark {
+  opened Boolean @id @default(true)
+
+  @@map("production_mark")
+}

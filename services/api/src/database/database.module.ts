@@ -1,11 +1,11 @@
 import { Module } from '@nestjs/common';
 import type { DynamicModule } from '@nestjs/common';
 import type { ConnectedDatabase } from './connected-database.ts';
-import { HealthController } from './health.controller.ts';
+import { ReadinessController } from './readiness.controller.ts';
 import { Orm } from './orm.ts';
 import { SqlDatabase } from './sql-database.ts';
 
-@Module({ controllers: [HealthController] })
+@Module({ controllers: [ReadinessController] })
 export class DatabaseModule {
   static on(database: ConnectedDatabase): DynamicModule {
     return {

@@ -7,14 +7,25 @@ import type { Sql } from './sql-database.ts';
 
 const POOL_CONNECTIONS = 10;
 const CONNECT_TIMEOUT_MS = 5000;
+const MAX_PREPARED_STATEMENTS = 500;
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+const statementNames = new Map<string, string>();
+
+/** A named statement is parsed and planned once per connection. */
+function statementName(text: string): string | undefined {
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED_STATEMENTS) {
+    statementNames.set(text, `tolotra_${statementNames.size}`);
+  }
+  return statementNames.get(text);
+}
+
 function sqlOn(client: pg.Pool | pg.PoolClient): Sql {
   return {
     query: async <Row>(text: string, values?: unknown[]) =>
-      (await client.query({ text, values, types })).rows as Row[],
+      (await client.query({ name: statementName(text), text, values, types })).rows as Row[],
     exec: async <Row>(script: string) =>
       ([await client.query({ text: script, types })].flat().at(-1)?.rows ?? []) as Row[],
   };
@@ -80,7 +91,7 @@ export class PostgresDatabase extends ConnectedDatabase {
 
   async prismaAdapter(): Promise<SqlDriverAdapterFactory> {
     const { PrismaPg } = await import('@prisma/adapter-pg');
-    return new PrismaPg(this.pool);
+    return new PrismaPg(this.pool, { statementNameGenerator: ({ sql }) => statementName(sql)! });
   }
 
   close(): Promise<void> {

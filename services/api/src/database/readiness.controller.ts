@@ -3,7 +3,7 @@ import { Public } from '../http/public.decorator.ts';
 import { SqlDatabase } from './sql-database.ts';
 
 @Controller('health')
-export class HealthController {
+export class ReadinessController {
   constructor(private readonly database: SqlDatabase) {}
 
   @Get()
