@@ -7,6 +7,7 @@ import type { Language, VerifiedSignIn } from '@tolotra/shared';
 import { Clock } from '../src/config/clock.ts';
 import { readSettings } from '../src/config/read-settings.ts';
 import { Orm } from '../src/database/orm.ts';
+import { RedactingLogger } from '../src/server/redacting-logger.ts';
 import { startServer } from '../src/server/start-server.ts';
 import { apiClient, bearer } from './api-client.ts';
 import { newPostgresUrl, openTestDatabase } from './test-database.ts';
@@ -69,10 +70,17 @@ export async function startTestServer({ env, samples = false, now }: TestServerO
   const clock = new TestClock();
   if (now) clock.set(now);
   const printed: string[] = [];
+  const logged: string[] = [];
   const database = await openTestDatabase(databaseUrl);
   const running = await startServer(readSettings(environment, { local: true, samples }), {
     clock,
     database,
+    logger: new RedactingLogger({
+      write(line) {
+        logged.push(line);
+        if (line.includes('"error":')) console.error(line);
+      },
+    }),
     printer: { printLine: (line) => void printed.push(line) },
   });
   const api = apiClient(running.url);
@@ -92,6 +100,7 @@ export async function startTestServer({ env, samples = false, now }: TestServerO
     orm: running.app.get(Orm),
     /** Every line that the local SMS and push senders wrote. */
     printed,
+    logged,
     smsTo,
     get: <Provider>(token: Type<Provider> | Abstract<Provider>) =>
       running.app.get<Provider>(token, { strict: false }),

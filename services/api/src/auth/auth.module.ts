@@ -8,6 +8,7 @@ import { Keyring } from './keyring.ts';
 import { SendingLimits } from './sending-limits.ts';
 import { SignInController } from './sign-in.controller.ts';
 import { SignInsService } from './sign-ins.service.ts';
+import { StaleRowsSweeper } from './stale-rows.sweeper.ts';
 import { TokenMint } from './token-mint.ts';
 import { UserRateLimit } from './user-rate-limit.ts';
 
@@ -21,6 +22,7 @@ import { UserRateLimit } from './user-rate-limit.ts';
     Keyring,
     SendingLimits,
     SignInsService,
+    StaleRowsSweeper,
     TokenMint,
     UserRateLimit,
   ],

@@ -5,11 +5,12 @@ async function serve(mode: ServeMode): Promise<void> {
   const { readSettings } = await import('../config/read-settings.ts');
   const settings = readSettings(process.env, mode);
   const { startServer } = await import('../server/start-server.ts');
-  const server = await startServer(settings);
 
+  // Before the start, so that Ctrl-C cannot leave an embedded database half made.
   const stopRequested = new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
   });
+  const server = await startServer(settings);
   console.error(`Using ${server.databaseLabel}`);
   console.log(`Tolotra is ready at ${server.url}`);
   if (settings.local && !settings.kannelUrl) {

@@ -19,6 +19,11 @@ function wholeNumber(min: number, max = MAX_COUNT): z.ZodType<number, string> {
     .refine((value) => value >= min && value <= max, { error });
 }
 
+function isPostgresUrl(text: string): boolean {
+  // `postgresql://user@/name?host=/run/postgresql` is valid, though it has no host.
+  return /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@host/'));
+}
+
 function isKannelUrl(text: string): boolean {
   const url = URL.parse(text);
   return (
@@ -44,8 +49,8 @@ export const databaseVariables = z.object({
     .transform((path) => resolve(path)),
   DATABASE_URL: z
     .string()
-    .refine((url) => url === MEMORY_DATABASE_URL || /^postgres(ql)?:\/\//.test(url), {
-      error: `must start with postgresql:// or be ${MEMORY_DATABASE_URL}`,
+    .refine((url) => url === MEMORY_DATABASE_URL || isPostgresUrl(url), {
+      error: `must be ${MEMORY_DATABASE_URL} or a postgresql:// address, with signs such as / and # in its password percent-encoded`,
     })
     .optional(),
 });

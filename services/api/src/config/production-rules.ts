@@ -24,5 +24,8 @@ export function productionProblems(environment: Environment, samples: boolean): 
     problems.push(`APP_SECRET is too easy to guess: ${REQUIRED.APP_SECRET}`);
   }
   if (samples) problems.push('--samples needs --local');
+  if (!DATABASE_URL && !APP_SECRET) {
+    problems.push('To try Tolotra with no settings, run `tolotra serve --local`');
+  }
   return problems;
 }

@@ -15,11 +15,14 @@ function embeddedFolder(dataDir: string): string {
 }
 
 /** Opens and migrates the database. Each driver is loaded only where it is used. */
-export async function openDatabase(settings: DatabaseSettings): Promise<ConnectedDatabase> {
+export async function openDatabase(
+  settings: DatabaseSettings,
+  forLocalServer = false,
+): Promise<ConnectedDatabase> {
   const { databaseUrl, dataDir } = settings;
   if (databaseUrl && databaseUrl !== MEMORY_DATABASE_URL) {
     const { PostgresDatabase } = await import('./postgres-database.ts');
-    return PostgresDatabase.open(databaseUrl);
+    return PostgresDatabase.open(databaseUrl, forLocalServer);
   }
   const { EmbeddedDatabase } = await import('./embedded-database.ts');
   if (databaseUrl) return EmbeddedDatabase.inMemory();
@@ -33,7 +36,14 @@ async function findDatabase(settings: DatabaseSettings): Promise<SqlDatabase> {
 
   const throughServer = await ChannelDatabase.find(dataDir);
   if (throughServer) return throughServer;
-  if (!databaseUrl && existsSync(embeddedFolder(dataDir))) return openDatabase(settings);
+  if (!databaseUrl && existsSync(embeddedFolder(dataDir))) {
+    return openDatabase(settings).catch(async (error: unknown) => {
+      // The folder may be locked by a server that was still starting a moment ago.
+      const started = await ChannelDatabase.find(dataDir);
+      if (!started) throw error;
+      return started;
+    });
+  }
   throw new OperatorError(
     `There is no database in ${dataDir}. Start \`tolotra serve --local\` first, or set DATA_DIR or a PostgreSQL DATABASE_URL.`,
   );

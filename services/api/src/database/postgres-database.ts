@@ -3,6 +3,7 @@ import pg from 'pg';
 import { OperatorError } from '../config/operator-error.ts';
 import { ConnectedDatabase } from './connected-database.ts';
 import { migrate } from './migrate.ts';
+import { refuseIfProduction } from './production-mark.ts';
 import type { Sql } from './sql-database.ts';
 
 const POOL_CONNECTIONS = 10;
@@ -52,19 +53,21 @@ export class PostgresDatabase extends ConnectedDatabase {
       connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
       keepAlive: true,
       // Prisma reads and writes times without their offset.
-      options: '-c TimeZone=UTC',
+      // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool awaits it
+      onConnect: (client) => client.query(`SET TIME ZONE 'UTC'`),
     });
     this.pool.on('error', leaveToQueries);
     this.pool.on('connect', (client) => client.on('error', leaveToQueries));
     ({ query: this.query, exec: this.exec } = sqlOn(this.pool));
   }
 
-  static async open(url: string): Promise<PostgresDatabase> {
+  static async open(url: string, forLocalServer = false): Promise<PostgresDatabase> {
     const database = new PostgresDatabase(url);
     try {
       await database.query('SELECT 1').catch((error: NodeJS.ErrnoException) => {
         throw new OperatorError(`Cannot open ${database.label}: ${error.message || error.code}`);
       });
+      if (forLocalServer) await refuseIfProduction(database);
       await migrate(database);
       return database;
     } catch (error) {

@@ -2,7 +2,6 @@ import 'reflect-metadata';
 import type { LoggerService } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { API_MARK_HEADER } from '@tolotra/shared';
 import compression from 'compression';
 import type { RequestHandler } from 'express';
@@ -11,27 +10,18 @@ import type { ConnectedDatabase } from '../database/connected-database.ts';
 import { isDatabaseOutage } from '../database/outage.ts';
 import { ApiErrorFilter, MAX_BODY_BYTES } from '../http/api-error.filter.ts';
 import { InputPipe } from '../http/input.pipe.ts';
+import { serveOpenApiPage } from './open-api-page.ts';
 import { RootModule } from './root.module.ts';
+import { securityHeaders } from './security-headers.ts';
 import { webBuild } from './web-build.ts';
+
+/** Longer than a reverse proxy keeps an idle connection, so that it never reuses a closing one. */
+const KEEP_ALIVE_MS = 125_000;
 
 const markReply: RequestHandler = (_request, response, next) => {
   response.setHeader(API_MARK_HEADER, '1').setHeader('Cache-Control', 'private, no-cache');
   next();
 };
-
-function serveOpenApiPage(app: NestExpressApplication): void {
-  const outline = new DocumentBuilder()
-    .setTitle('Tolotra API')
-    .setVersion('1')
-    .addBearerAuth()
-    .addSecurityRequirements('bearer')
-    .build();
-  SwaggerModule.setup('api/docs', app, () => SwaggerModule.createDocument(app, outline), {
-    customSiteTitle: 'Tolotra API',
-    // The default is a badge fetched from swagger.io.
-    swaggerOptions: { validatorUrl: null },
-  });
-}
 
 export async function createApp(
   surroundings: Surroundings,
@@ -43,6 +33,8 @@ export async function createApp(
     { logger, bodyParser: false, abortOnError: false },
   );
   app.set('trust proxy', surroundings.settings.trustProxy);
+  app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
+  app.use(securityHeaders(surroundings.settings.local));
   app.use('/api/v1', markReply);
   app.use('/api', compression());
   app.useBodyParser('json', { limit: MAX_BODY_BYTES });

@@ -1,14 +1,18 @@
+import type { Server } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { ConsoleLogger } from '@nestjs/common';
 import type { INestApplication, LoggerService } from '@nestjs/common';
 import { Clock } from '../config/clock.ts';
 import { OperatorError } from '../config/operator-error.ts';
 import { Printer } from '../config/printer.ts';
 import type { Settings } from '../config/settings.ts';
+import { ChannelDatabase } from '../database/channel/channel-database.ts';
 import { listenForCommands } from '../database/channel/channel-listener.ts';
 import type { ConnectedDatabase } from '../database/connected-database.ts';
 import { openDatabase } from '../database/open-database.ts';
+import { markAsProduction } from '../database/production-mark.ts';
 import { createApp } from './create-app.ts';
+import { drain } from './drain.ts';
+import { RedactingLogger } from './redacting-logger.ts';
 
 export interface RunningServer {
   app: INestApplication;
@@ -25,13 +29,17 @@ export interface ServerParts {
   database?: ConnectedDatabase;
 }
 
+/** Of two local servers on one DATA_DIR, commands go to the one that holds its database. */
+async function takesCommands({ local, databaseUrl, dataDir }: Settings): Promise<boolean> {
+  return local && !(databaseUrl && (await ChannelDatabase.find(dataDir)));
+}
+
 export async function startServer(
   settings: Settings,
   parts: ServerParts = {},
 ): Promise<RunningServer> {
-  const { clock = new Clock(), printer = new Printer() } = parts;
-  const { logger = new ConsoleLogger({ logLevels: ['warn', 'error'] }) } = parts;
-  const database = parts.database ?? (await openDatabase(settings));
+  const { clock = new Clock(), printer = new Printer(), logger = new RedactingLogger() } = parts;
+  const database = parts.database ?? (await openDatabase(settings, settings.local));
 
   const closers = [() => database.close()];
   const stop = async (): Promise<void> => {
@@ -39,16 +47,21 @@ export async function startServer(
   };
 
   try {
+    if (!settings.local) await markAsProduction(database);
     const app = await createApp({ settings, clock, printer }, database, logger);
     closers.push(() => app.close());
     await app.init();
-    if (settings.local) closers.push(await listenForCommands(database, settings.dataDir));
 
     const { host } = settings;
     await app.listen(settings.port, host).catch((error: Error) => {
       throw new OperatorError(`Cannot listen there; set PORT or HOST. ${error.message}`);
     });
-    const { port } = app.getHttpServer().address() as AddressInfo;
+    const httpServer: Server = app.getHttpServer();
+    closers.push(() => drain(httpServer));
+    if (await takesCommands(settings))
+      closers.push(await listenForCommands(database, settings.dataDir));
+
+    const { port } = httpServer.address() as AddressInfo;
     const url = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;
     return { app, url, databaseLabel: database.label, stop };
   } catch (error) {
