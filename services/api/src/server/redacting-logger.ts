@@ -51,7 +51,9 @@ export class RedactingLogger implements LoggerService {
   private write(level: Level, message: unknown, rest: unknown[]): void {
     const parts = [message, ...rest.slice(0, -1)].filter((part) => part !== undefined);
     const error = parts.find((part) => part instanceof Error);
-    const text = parts.map((part) => (part instanceof Error ? part.message : part)).join(': ');
+    const text = parts
+      .map((part) => (part instanceof Error ? part.message : String(part)))
+      .join(': ');
     this.lines[level]({ source: rest.at(-1), error: error && describeError(error) }, redact(text));
   }
 }
