@@ -1,3 +1,4 @@
+import { format } from 'node:util';
 import type { LoggerService } from '@nestjs/common';
 import { pino } from 'pino';
 import type { DestinationStream, Level, Logger } from 'pino';
@@ -52,7 +53,7 @@ export class RedactingLogger implements LoggerService {
     const parts = [message, ...rest.slice(0, -1)].filter((part) => part !== undefined);
     const error = parts.find((part) => part instanceof Error);
     const text = parts
-      .map((part) => (part instanceof Error ? part.message : String(part)))
+      .map((part) => (part instanceof Error ? part.message : format(part)))
       .join(': ');
     this.lines[level]({ source: rest.at(-1), error: error && describeError(error) }, redact(text));
   }
