@@ -6,6 +6,8 @@ generator client {
   output              = "../../src/generated"
   moduleFormat        = "esm"
   importFileExtension = "ts"
+  // The "fast" build keeps tens of megabytes more in memory.
+  compilerBuild       = "small"
 }
 
 datasource db {
