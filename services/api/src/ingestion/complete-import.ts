@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Sql, SqlDatabase } from '../database/sql-database.ts';
+import type { Sql } from '../database/sql-database.ts';
 import { IS_OPEN } from './offers.store.ts';
 import { quote } from './reading/input-error.ts';
 import type { OfferRecord } from './reading/offer-record.ts';
@@ -17,17 +17,16 @@ const IS_OPEN_IN_SOURCES = `offers.source_id = ANY($4::text[]) AND ${IS_OPEN}`;
 /** An import that lists all of its sources' offers, so that those it leaves out have been withdrawn. */
 export class CompleteImport {
   private readonly id = randomUUID();
-  private readonly sourceIds = new Set<string>();
 
   constructor(
-    private readonly database: SqlDatabase,
+    private readonly database: Sql,
+    private readonly sourceIds: ReadonlySet<string>,
     private readonly startedAt: Date,
   ) {}
 
-  async noteSeen(sql: Sql, offers: OfferRecord[]): Promise<void> {
+  async noteSeen(offers: OfferRecord[]): Promise<void> {
     const sourceIds = offers.map((offer) => offer.sourceId);
-    for (const sourceId of sourceIds) this.sourceIds.add(sourceId);
-    await sql.query(
+    await this.database.query(
       `INSERT INTO import_sightings (import_id, import_started_at, source_id, external_id)
        SELECT $1::uuid, $2::timestamptz, * FROM unnest($3::text[], $4::text[])
        ON CONFLICT DO NOTHING`,

@@ -11,8 +11,16 @@ export interface ImportCounts {
   rejected: number;
 }
 
-export function noCounts(): ImportCounts {
+function noCounts(): ImportCounts {
   return { inserted: 0, updated: 0, unchanged: 0, expired: 0, rejected: 0 };
+}
+
+export function sumCounts(reports: ImportReport[]): ImportCounts {
+  const total = noCounts();
+  for (const name of Object.keys(total) as (keyof ImportCounts)[]) {
+    for (const { counts } of reports) total[name] += counts[name];
+  }
+  return total;
 }
 
 export function describeCounts(counts: ImportCounts): string {

@@ -16,7 +16,14 @@ export interface ImportOptions {
   onProgress?: (counts: ImportCounts) => void;
 }
 
-/** Each batch is its own transaction and expiry comes last, so a run that is killed can be repeated. */
+interface Run {
+  report: ImportReport;
+  /** The sources met so far. */
+  sourceIds: Set<string>;
+  complete: CompleteImport | null;
+}
+
+/** Each batch is saved by one statement and expiry comes last, so a run that is killed can be repeated. */
 export class OfferImporter {
   constructor(
     private readonly database: SqlDatabase,
@@ -25,12 +32,18 @@ export class OfferImporter {
 
   async run(entries: Entries, options: ImportOptions = {}): Promise<ImportReport> {
     const report = new ImportReport();
-    const complete = options.complete ? new CompleteImport(this.database, this.clock.now()) : null;
+    const sourceIds = new Set<string>();
+    const complete = options.complete
+      ? new CompleteImport(this.database, sourceIds, this.clock.now())
+      : null;
     const batches = readBatches(entries, this.clock, report, options.onRejected);
     try {
       // The next batch is read while the database writes this one.
       for (let next = await batches.next(); !next.done;) {
-        [next] = await Promise.all([batches.next(), this.save(next.value, complete, report)]);
+        [next] = await Promise.all([
+          batches.next(),
+          this.save(next.value, { report, sourceIds, complete }),
+        ]);
         options.onProgress?.(report.counts);
       }
       if (complete && report.savedOffers > 0) {
@@ -45,17 +58,16 @@ export class OfferImporter {
     return report;
   }
 
-  private async save(
-    offers: OfferRecord[],
-    complete: CompleteImport | null,
-    { counts }: ImportReport,
-  ): Promise<void> {
-    const { inserted, updated } = await this.database.transaction(async (sql) => {
-      const now = this.clock.now();
-      await recordImport(sql, offers, now);
-      await complete?.noteSeen(sql, offers);
-      return upsertOffers(sql, offers, now);
-    });
+  private async save(offers: OfferRecord[], { report, sourceIds, complete }: Run): Promise<void> {
+    const now = this.clock.now();
+    const ofNewSources = offers.filter(({ sourceId }) => !sourceIds.has(sourceId));
+    if (ofNewSources.length > 0) await recordImport(this.database, ofNewSources, now);
+    for (const { sourceId } of ofNewSources) sourceIds.add(sourceId);
+    const [{ inserted, updated }] = await Promise.all([
+      upsertOffers(this.database, offers, now),
+      complete?.noteSeen(offers),
+    ]);
+    const { counts } = report;
     counts.inserted += inserted;
     counts.updated += updated;
     counts.unchanged += offers.length - inserted - updated;

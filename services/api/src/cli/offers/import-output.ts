@@ -1,8 +1,4 @@
-import {
-  describeCounts,
-  type ImportCounts,
-  type ImportReport,
-} from '../../ingestion/import-report.ts';
+import type { ImportReport } from '../../ingestion/import-report.ts';
 
 const CLEAR_LINE = '\r\x1b[K';
 
@@ -22,9 +18,9 @@ export function warnOfReport(report: ImportReport, prefix = ''): void {
   for (const line of [...report.describeRemarks(), ...report.failures]) warn(prefix + line);
 }
 
-export function printCounts(counts: ImportCounts, asJson = false): void {
+export function printSummary(summary: string): void {
   showProgress('');
-  console.log(asJson ? JSON.stringify(counts) : describeCounts(counts));
+  console.log(summary);
 }
 
 /** 0: all done. 1: done in part. 2: nothing was done. */

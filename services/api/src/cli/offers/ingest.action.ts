@@ -5,7 +5,7 @@ import { describeCounts } from '../../ingestion/import-report.ts';
 import { OfferImporter } from '../../ingestion/offer-importer.ts';
 import { readInputFile } from '../../ingestion/reading/input-file.ts';
 import { readJsonLines } from '../../ingestion/reading/json-lines.ts';
-import { printCounts, setExitCode, showProgress, warn, warnOfReport } from './import-output.ts';
+import { printSummary, setExitCode, showProgress, warn, warnOfReport } from './import-output.ts';
 
 export interface IngestFlags {
   complete?: boolean;
@@ -26,6 +26,6 @@ export async function ingest(file: string, { complete, force, json }: IngestFlag
   const didSomething = report.savedOffers > 0;
   if (!didSomething && report.isFaultless) report.failures.push('The file holds no offers.');
   warnOfReport(report);
-  printCounts(report.counts, json);
+  printSummary(json ? JSON.stringify(report.counts) : describeCounts(report.counts));
   setExitCode({ isFaultless: report.isFaultless, didSomething });
 }

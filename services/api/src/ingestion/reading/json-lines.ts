@@ -9,16 +9,19 @@ export type Fields = Record<string, unknown>;
 /** One offer as its source wrote it, or why it cannot be read. `place` says where: "line 3", or a page's address. */
 export type Entry = { place: string; fields: Fields } | { place: string; problem: string };
 
-/** Yields null for a line that is too long, without holding it in memory. */
-async function* splitLines(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Buffer | null> {
+/** A line stops growing once it is over `maxBytes`, so that a file with no line breaks cannot fill the memory. */
+export async function* splitLines(
+  chunks: AsyncIterable<Uint8Array>,
+  maxBytes = MAX_LINE_BYTES,
+): AsyncGenerator<Buffer> {
   let parts: Uint8Array[] = [];
   let bytes = 0;
   const add = (part: Uint8Array): void => {
+    if (bytes <= maxBytes) parts.push(part);
     bytes += part.length;
-    if (bytes <= MAX_LINE_BYTES) parts.push(part);
   };
-  const take = (): Buffer | null => {
-    const line = bytes <= MAX_LINE_BYTES ? Buffer.concat(parts) : null;
+  const take = (): Buffer => {
+    const line = Buffer.concat(parts);
     parts = [];
     bytes = 0;
     return line;
@@ -41,11 +44,13 @@ export function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);
 }
 
-function parseLine(place: string, text: string): Entry {
+function parseJson(place: string, text: string): Entry {
   let value: unknown;
   try {
     value = JSON.parse(text);
   } catch (error) {
+    if (text.includes('}\r{'))
+      return { place, problem: 'lines end in CR: save them with LF or CRLF' };
     const cause = (error as Error).message.replace(/\p{C}/gu, '?');
     return { place, problem: `not valid JSON (${cause}): write each offer as one {…} line` };
   }
@@ -53,19 +58,26 @@ function parseLine(place: string, text: string): Entry {
   return { place, problem: Array.isArray(value) ? ARRAY_PROBLEM : 'not a JSON object' };
 }
 
+/** Null for a blank line. */
+export function parseLine(line: Buffer, number: number): Entry | null {
+  const place = `line ${number}`;
+  if (line.length > MAX_LINE_BYTES) {
+    const hint = line.toString('utf8', 0, 4).trim().startsWith('[') ? `, and ${ARRAY_PROBLEM}` : '';
+    return { place, problem: `longer than ${MAX_LINE_BYTES / 1024} kB${hint}` };
+  }
+  if (!isUtf8(line) || line.includes(0)) {
+    return { place, problem: 'not UTF-8 text: save the file as UTF-8' };
+  }
+  // Trimming also removes a byte order mark and a carriage return.
+  const text = line.toString().trim();
+  if (number === 1 && text === '[') throw new InputError(`The file is ${ARRAY_PROBLEM}`);
+  return text === '' ? null : parseJson(place, text);
+}
+
 export async function* readJsonLines(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<Entry> {
   let number = 0;
   for await (const line of splitLines(chunks)) {
-    const place = `line ${++number}`;
-    if (line === null) {
-      yield { place, problem: `longer than ${MAX_LINE_BYTES / 1024} kB` };
-    } else if (!isUtf8(line) || line.includes(0)) {
-      yield { place, problem: 'not UTF-8 text: save the file as UTF-8' };
-    } else {
-      // Trimming also removes a byte order mark and a carriage return.
-      const text = line.toString().trim();
-      if (number === 1 && text === '[') throw new InputError(`The file is ${ARRAY_PROBLEM}`);
-      if (text !== '') yield parseLine(place, text);
-    }
+    const entry = parseLine(line, ++number);
+    if (entry) yield entry;
   }
 }

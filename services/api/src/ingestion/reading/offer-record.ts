@@ -1,4 +1,4 @@
-import { MAX_SKILL_CHARS, tidySkills, type ContractType, type Sector } from '@tolotra/shared';
+import { MAX_SKILL_CHARS, tidySkills, type ScoredOffer } from '@tolotra/shared';
 import { findCity } from '@tolotra/shared/vocabulary/cities';
 import { findContractType } from '../spellings/contract-spellings.ts';
 import { findSector } from '../spellings/sector-spellings.ts';
@@ -26,21 +26,11 @@ const MAX_CHARS = {
   skills: MAX_SKILL_CHARS,
 };
 
-export interface OfferRecord {
-  sourceId: string;
-  externalId: string;
-  title: string;
-  company: string;
-  city: string | null;
-  remote: boolean;
-  contractType: ContractType | null;
-  sector: Sector | null;
-  skills: string[];
-  description: string;
-  url: string;
-  postedAt: string;
-  expiresAt: string | null;
-}
+/** An offer's own fields: those that its source gives, not the database or the user. */
+export type OfferRecord = Omit<
+  ScoredOffer,
+  'id' | 'status' | 'ingestedAt' | 'source' | 'score' | 'breakdown' | 'swipe' | 'favourite'
+>;
 
 /** Something that the operator should know about an offer that was kept. */
 export interface Remark {

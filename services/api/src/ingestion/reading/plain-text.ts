@@ -14,6 +14,7 @@ const BRACKET_OF_NO_TAG = /<(?![a-z][\w:-]*[\s/>]|[/!?])/gi;
 const TWICE_ESCAPED_ENTITY = /&amp;(?=#?\w+;)/g;
 /** Control characters, invisible marks that reorder text, and halves of a broken emoji. */
 const UNPRINTABLE = /[^\P{Cc}\n]|[\u00ad\u200b\u202a-\u202e\u2066-\u2069\ufeff\p{Cs}]/gu;
+const COLOUR_CODE = /[^\P{Cc}\n]\[[\d;]*m/gu;
 const NEEDS_TIDYING = /[^\n -~¡-¬®-ÿ’•…–€œ]| {2}| \n|\n |\n\n\n/;
 
 const LINE = { leadingLineBreaks: 1, trailingLineBreaks: 1 };
@@ -56,6 +57,7 @@ function tidy(text: string): string {
   return text
     .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, '\n')
     .replaceAll('\t', ' ')
+    .replace(COLOUR_CODE, '')
     .replace(UNPRINTABLE, '')
     .replace(/[ \u00a0]{2,}|\u00a0/g, ' ')
     .replace(/ \n ?|\n /g, '\n')
