@@ -9,6 +9,9 @@ const RETRY_EVERY_MS = 250;
  * lock of a killed process to go stale.
  */
 export async function lockFolder(folder: string): Promise<() => Promise<void>> {
+  if (await lockfile.check(folder, { realpath: false, stale: STALE_AFTER_MS })) {
+    process.stderr.write(`Waiting for the lock on ${folder}\n`);
+  }
   try {
     return await lockfile.lock(folder, {
       realpath: false,
