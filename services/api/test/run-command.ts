@@ -1,14 +1,8 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
+import { spawnTolotra } from './launchers/tolotra.ts';
 
-const ENTRY = fileURLToPath(new URL('../bin/tolotra.js', import.meta.url));
-
-/** Runs the built `tolotra` command with only these settings. */
+/** Runs the built command to its end, with `input` as its standard input. */
 export function runCommand(args: string[], env: Record<string, string> = {}, input = '') {
-  return new Promise<{ status: number | null; stdout: string; stderr: string }>((resolve) => {
-    const child = execFile(process.execPath, [ENTRY, ...args], { env }, (_, stdout, stderr) =>
-      resolve({ status: child.exitCode, stdout, stderr }),
-    );
-    child.stdin?.end(input);
-  });
+  const { child, ended } = spawnTolotra(args, env);
+  child.stdin.end(input);
+  return ended;
 }

@@ -17,7 +17,7 @@ describe('tolotra ingest, beside a running server', () => {
   it('exits with 0 when all is done, and with 1 when a line is refused', async () => {
     const first = await tolotra('ingest -', toJsonLines([line('a', { sector: 'Divers' })]));
     expect(first).toMatchObject({
-      status: 0,
+      exitCode: 0,
       stdout: expect.stringMatching(/^1 inserted, 0 updated/),
     });
     expect(first.stderr).toMatch(/^Using .*\nunknown sector: 1, such as "Divers"\n$/);
@@ -26,7 +26,7 @@ describe('tolotra ingest, beside a running server', () => {
       'ingest - --json --complete',
       toJsonLines([line('b'), line('c', { url: null })]),
     );
-    expect(second.status).toBe(1);
+    expect(second.exitCode).toBe(1);
     expect(JSON.parse(second.stdout)).toEqual({
       inserted: 1,
       updated: 0,
@@ -48,7 +48,7 @@ describe('tolotra ingest, beside a running server', () => {
     expect(results).toMatchObject(
       [/Cannot read missing.jsonl: no such file/, /holds no offers/, /There is no database/].map(
         (cause) => ({
-          status: 2,
+          exitCode: 2,
           stderr: expect.stringMatching(cause),
         }),
       ),
@@ -61,7 +61,7 @@ describe('tolotra ingest, beside a running server', () => {
       {},
       toJsonLines([line('d', { title: 'Juriste à Tuléar' })]),
     );
-    expect(enriched.status).toBe(0);
+    expect(enriched.exitCode).toBe(0);
     await tolotra('ingest -', enriched.stdout);
     expect(await server.orm.offer.findMany({ where: { externalId: 'd' } })).toMatchObject([
       { sector: 'legal', city: 'Toliara' },
@@ -77,7 +77,7 @@ describe('tolotra source', () => {
       /second +Deux +inactive +1 +\d{4}-.* https:\/\/deux.example/,
     );
     expect(await tolotra('source set third --active')).toMatchObject({
-      status: 2,
+      exitCode: 2,
       stderr: expect.stringMatching(/no source "third"/),
     });
   });
