@@ -1,0 +1,6 @@
+import type { ReactNode } from 'react';
+import { Logo } from '@/components/ui/logo';
+
+export default function SignedInApp(): ReactNode {
+  return <Logo />;
+}
