@@ -1,3 +1,136 @@
 import { defineText } from '../define-text';
 
-export const settings = defineText({ en: {}, fr: {}, mg: {} });
+export const settings = defineText({
+  en: {
+    notifications: 'Notifications',
+    modes: {
+      off: { label: 'Off', hint: 'No notification' },
+      instant: { label: 'Instant alerts', hint: 'Up to 5 a day, then one summary' },
+      daily: { label: 'Daily summary', hint: 'Once a day, if there are new offers' },
+    },
+    localPush:
+      'This version uses a local push gateway: your choices are saved, but no notification reaches this phone.',
+    denied:
+      'Notifications are blocked for Tolotra. Allow them in your phone’s settings, under Apps, Tolotra, Notifications, then choose again.',
+    openSystemSettings: 'Open phone settings',
+    notLoaded: 'Your notification settings could not be loaded.',
+    notSaved: 'The change was not saved.',
+    save: 'Save',
+    time: 'Summary time',
+    hour: 'Hour',
+    minute: 'Minutes',
+    minScore: 'Minimum score for alerts',
+    minScoreHelp: 'An instant alert is sent only for an offer with this score or more.',
+    score: 'Score',
+    decrease: '{{name}}: decrease',
+    increase: '{{name}}: increase',
+    language: 'Language',
+    help: 'Help',
+    replayTutorial: 'Replay tutorial',
+    replayHint: 'See the gestures again',
+    account: 'Account',
+    signOut: 'Sign out',
+    unsentHeading: 'Sign out now?',
+    unsent_one:
+      '1 change (a swipe or a favourite) could not be sent and will be lost. To keep it, wait until you are back online.',
+    unsent_other:
+      '{{count}} changes (swipes or favourites) could not be sent and will be lost. To keep them, wait until you are back online.',
+    signOutAnyway: 'Sign out anyway',
+    deleteAccount: 'Delete account',
+    deleteHint: 'Erases your data for good',
+    deleteHeading: 'Delete your account?',
+    deleteWarning:
+      'Your profile, swipes, favourites and phone number will be erased within 30 days. This cannot be undone.',
+    deleteConfirm: 'Delete for good',
+    notDeleted: 'The deletion was not confirmed.',
+  },
+  fr: {
+    notifications: 'Notifications',
+    modes: {
+      off: { label: 'Désactivées', hint: 'Aucune notification' },
+      instant: { label: 'Alertes immédiates', hint: 'Jusqu’à 5 par jour, puis un résumé' },
+      daily: { label: 'Résumé quotidien', hint: 'Une fois par jour, s’il y a du nouveau' },
+    },
+    localPush:
+      'Cette version utilise une passerelle de notification locale\u00a0: vos choix sont enregistrés, mais aucune notification n’arrive sur ce téléphone.',
+    denied:
+      'Les notifications sont bloquées pour Tolotra. Autorisez-les dans les paramètres du téléphone (Applications, Tolotra, Notifications), puis refaites votre choix.',
+    openSystemSettings: 'Ouvrir les paramètres',
+    notLoaded: 'Vos réglages de notification n’ont pas pu être chargés.',
+    notSaved: 'La modification n’a pas été enregistrée.',
+    save: 'Enregistrer',
+    time: 'Heure du résumé',
+    hour: 'Heure',
+    minute: 'Minutes',
+    minScore: 'Score minimum des alertes',
+    minScoreHelp: 'Une alerte immédiate n’est envoyée que pour une offre qui atteint ce score.',
+    score: 'Score',
+    decrease: '{{name}}\u00a0: diminuer',
+    increase: '{{name}}\u00a0: augmenter',
+    language: 'Langue',
+    help: 'Aide',
+    replayTutorial: 'Revoir le tutoriel',
+    replayHint: 'Les gestes, en images',
+    account: 'Compte',
+    signOut: 'Se déconnecter',
+    unsentHeading: 'Se déconnecter maintenant\u00a0?',
+    unsent_one:
+      '1 action (un choix ou un favori) n’a pas pu être envoyée et sera perdue. Pour la garder, attendez le retour du réseau.',
+    unsent_other:
+      '{{count}} actions (choix ou favoris) n’ont pas pu être envoyées et seront perdues. Pour les garder, attendez le retour du réseau.',
+    signOutAnyway: 'Se déconnecter quand même',
+    deleteAccount: 'Supprimer le compte',
+    deleteHint: 'Efface définitivement vos données',
+    deleteHeading: 'Supprimer votre compte\u00a0?',
+    deleteWarning:
+      'Votre profil, vos choix, vos favoris et votre numéro seront effacés sous 30 jours. C’est irréversible.',
+    deleteConfirm: 'Supprimer définitivement',
+    notDeleted: 'La suppression n’a pas été confirmée.',
+  },
+  mg: {
+    notifications: 'Fampilazana',
+    modes: {
+      off: { label: 'Tsy mandeha', hint: 'Tsy misy fampilazana' },
+      instant: { label: 'Avy hatrany', hint: 'Hatramin’ny 5 isan’andro, dia famintinana' },
+      daily: {
+        label: 'Famintinana isan’andro',
+        hint: 'Indray mandeha isan’andro, raha misy vaovao',
+      },
+    },
+    localPush:
+      'Fandefasana an-toerana ihany no ampiasain’ity kinova ity: voatahiry ny safidinao, fa tsy misy fampilazana tonga amin’ity finday ity.',
+    denied:
+      'Voasakana ny fampilazan’i Tolotra. Avelao izy ao amin’ny fikirana ny finday (Applications, Tolotra, Notifications), dia misafidiana indray.',
+    openSystemSettings: 'Sokafy ny fikirana ny finday',
+    notLoaded: 'Tsy azo ny fikirana ny fampilazana.',
+    notSaved: 'Tsy voatahiry ny fanovana.',
+    save: 'Tehirizo',
+    time: 'Oran’ny famintinana',
+    hour: 'Ora',
+    minute: 'Minitra',
+    minScore: 'Isa farany ambany hampilazana',
+    minScoreHelp: 'Ny tolotra mahatratra io isa io ihany no ampilazana anao avy hatrany.',
+    score: 'Isa',
+    decrease: '{{name}}: ahena',
+    increase: '{{name}}: ampiana',
+    language: 'Fiteny',
+    help: 'Fanampiana',
+    replayTutorial: 'Averina ny torolalana',
+    replayHint: 'Jereo indray ny fihetsika',
+    account: 'Kaonty',
+    signOut: 'Hivoaka',
+    unsentHeading: 'Hivoaka izao ve?',
+    unsent_one:
+      'Misy fanovana 1 (safidy na ankafizina) tsy lasa ka ho very. Raha hitazona azy, andraso hiverina ny fifandraisana.',
+    unsent_other:
+      'Misy fanovana {{count}} (safidy na ankafizina) tsy lasa ka ho very. Raha hitazona azy ireo, andraso hiverina ny fifandraisana.',
+    signOutAnyway: 'Hivoaka ihany',
+    deleteAccount: 'Hamafa ny kaonty',
+    deleteHint: 'Voafafa tanteraka ny momba anao',
+    deleteHeading: 'Hofafana ve ny kaontinao?',
+    deleteWarning:
+      'Ho voafafa ao anatin’ny 30 andro ny mombamomba anao, ny safidinao, ny ankafizinao ary ny laharanao. Tsy azo averina intsony izany.',
+    deleteConfirm: 'Fafao tanteraka',
+    notDeleted: 'Tsy voamarina ny famafana.',
+  },
+});
