@@ -1,0 +1,4 @@
+export * from './app.ts';
+export * from './server.ts';
+export * from './sign-in-steps.ts';
+export * from './users.ts';
