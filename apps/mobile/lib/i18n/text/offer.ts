@@ -15,7 +15,6 @@ export const offer = defineText({
     daysAgo: '{{days}} days ago',
     date: '{{day}} {{month}} {{year}}',
     months: 'January,February,March,April,May,June,July,August,September,October,November,December',
-    sharedSkill: '{{skill}}, one of your skills',
   },
   fr: {
     match: '{{score}} % compatible',
@@ -31,7 +30,6 @@ export const offer = defineText({
     daysAgo: 'Il y a {{days}} jours',
     date: '{{day}} {{month}} {{year}}',
     months: 'janvier,février,mars,avril,mai,juin,juillet,août,septembre,octobre,novembre,décembre',
-    sharedSkill: '{{skill}}, une de vos compétences',
   },
   mg: {
     match: '{{score}} % mifanaraka',
@@ -48,6 +46,5 @@ export const offer = defineText({
     date: '{{day}} {{month}} {{year}}',
     months:
       'Janoary,Febroary,Martsa,Aprily,Mey,Jona,Jolay,Aogositra,Septambra,Oktobra,Novambra,Desambra',
-    sharedSkill: '{{skill}}, fahaiza-manaonao',
   },
 });
