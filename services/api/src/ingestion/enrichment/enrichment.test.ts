@@ -17,6 +17,7 @@ describe('the sector', () => {
     ['Un(e) infirmier(ère)', '', 'health'],
     ['Social media manager', '', 'marketing'],
     ['Mpamily', '', 'manual_work'],
+    ['Administratrice réseaux', '', 'it'],
     ['Ingénieur', 'Vous travaillez en Java avec Docker et PostgreSQL.', 'it'],
     ['Ingénieur', '', 'engineering'],
     ['Responsable', 'Sens de la qualité, bonne communication, formation assurée.', undefined],

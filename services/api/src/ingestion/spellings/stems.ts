@@ -11,6 +11,7 @@ const FEMININE_ENDINGS = Object.entries({
   enne: 'en',
   elle: 'el',
   ive: 'if',
+  eaux: 'eau',
   aux: 'al',
 });
 
