@@ -9,7 +9,7 @@ import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
 import { displayPhone } from '@/lib/auth/phone-entry';
 import { isVerdict } from '@/lib/auth/sign-in-failure';
-import { editCode, goBack, sendCode } from '@/lib/auth/sign-in-flow';
+import { editCode, goBack, sendCode, submitCode } from '@/lib/auth/sign-in-flow';
 import { type SentCode, useSignIn } from '@/lib/auth/sign-in-store';
 import { SPACE } from '@/lib/theme/metrics';
 
@@ -30,7 +30,7 @@ export function CodeScreen({ sent }: { sent: SentCode }): ReactNode {
           <AppText variant="support" colour="secondary">
             {t('signIn.code.sentTo')}
           </AppText>
-          <AppText variant="strong" maxScale={1.7}>
+          <AppText variant="strong" maxScale={1.6} style={styles.number}>
             {displayPhone(sent.phone)}
           </AppText>
         </View>
@@ -51,6 +51,9 @@ export function CodeScreen({ sent }: { sent: SentCode }): ReactNode {
         />
         <CodeStatus />
       </View>
+      {failure?.during === 'verifying' && !isVerdict(failure) && (
+        <ActionButton label={t('common.retry')} icon="refresh" onPress={() => void submitCode()} />
+      )}
       <WaitButton
         kind="quiet"
         label={t('signIn.code.resend')}
@@ -71,6 +74,7 @@ export function CodeScreen({ sent }: { sent: SentCode }): ReactNode {
 const styles = StyleSheet.create({
   recipient: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   sentTo: { flexGrow: 1, flexShrink: 1 },
+  number: { letterSpacing: 0.5 },
   change: { marginHorizontal: -SPACE.sm },
   code: { gap: SPACE.sm },
 });

@@ -15,7 +15,7 @@ export function LanguageScreen(): ReactNode {
   const { t, i18n } = useTranslation();
   return (
     <SignInFrame tallBand band={<WelcomeBand />}>
-      <AppText variant="subheading" role="heading" maxScale={1.5}>
+      <AppText variant="subheading" role="heading" aria-level={1} maxScale={1.5}>
         {t('signIn.language.heading')}
       </AppText>
       <View role="radiogroup" aria-label={t('signIn.language.heading')} style={styles.choices}>

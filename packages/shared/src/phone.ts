@@ -2,6 +2,8 @@ import { PHONE_PLANS } from './phone-plans.ts';
 
 export const MADAGASCAR_CALLING_CODE = '261';
 export const MADAGASCAR_NUMBER_DIGITS = 9;
+// Any nine digits will do: a list of carriers would lock out the next one to open.
+const MADAGASCAR_PLAN: [string, number[]] = ['0', [MADAGASCAR_NUMBER_DIGITS]];
 const MAX_E164_DIGITS = 15;
 const CALLING_CODE_DIGITS = [1, 2, 3];
 
@@ -38,9 +40,7 @@ export function checkPhone(text: string): PhoneCheck {
   const parts = splitInternational(withCallingCode(compact));
   if (!parts) return refuse('unknown_country');
   if (parts.national === '') return refuse('empty');
-  return parts.callingCode === MADAGASCAR_CALLING_CODE
-    ? checkMalagasy(parts.national)
-    : checkForeign(parts);
+  return checkNational(parts);
 }
 
 function withCallingCode(compact: string): string {
@@ -50,22 +50,14 @@ function withCallingCode(compact: string): string {
   return hasBareCode ? `+${compact}` : `+${MADAGASCAR_CALLING_CODE}${compact}`;
 }
 
-// Any nine digits will do: a list of carriers would lock out the next one to open.
-function checkMalagasy(typed: string): PhoneCheck {
-  const national = typed.replace(/^0/, '');
-  if (national.startsWith('0')) return refuse('bad_start');
-  return checkLength(MADAGASCAR_CALLING_CODE, national, [MADAGASCAR_NUMBER_DIGITS]);
-}
-
-function checkForeign({ callingCode, national }: PhoneParts): PhoneCheck {
-  const [trunk = '', lengths = []] = PHONE_PLANS[callingCode] ?? [];
+function checkNational({ callingCode, national: typed }: PhoneParts): PhoneCheck {
+  const [trunk = '', lengths = []] =
+    callingCode === MADAGASCAR_CALLING_CODE ? MADAGASCAR_PLAN : (PHONE_PLANS[callingCode] ?? []);
   // A trunk prefix other than 0 can also be a number's first digit, as in Russia's 800 numbers.
-  const hasTrunk =
-    national.startsWith(trunk) && (trunk === '0' || !lengths.includes(national.length));
-  return checkLength(callingCode, hasTrunk ? national.slice(trunk.length) : national, lengths);
-}
+  const hasTrunk = typed.startsWith(trunk) && (trunk === '0' || !lengths.includes(typed.length));
+  const national = hasTrunk ? typed.slice(trunk.length) : typed;
+  if (trunk === '0' && national.startsWith('0')) return refuse('bad_start');
 
-function checkLength(callingCode: string, national: string, lengths: number[]): PhoneCheck {
   const longest = Math.min(Math.max(...lengths), MAX_E164_DIGITS - callingCode.length);
   if (national.length > longest) return refuse('too_long');
   if (!lengths.includes(national.length)) return refuse('too_short');

@@ -1,5 +1,5 @@
 import { SMS_CODE_DIGITS } from '@tolotra/shared';
-import { type ReactNode, type RefObject, useEffect, useState } from 'react';
+import { type ReactNode, type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, TextInput, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
@@ -21,13 +21,10 @@ export function CodeField({ digits, invalid, onChangeText, input }: Props): Reac
   const styles = useStyles();
   const [focused, setFocused] = useState(false);
 
-  // Android keeps the focus when its keyboard is hidden, and a tap on a focused input does nothing.
-  useEffect(() => {
-    const hiding = Keyboard.addListener('keyboardDidHide', () => {
-      if (Platform.OS === 'android') input.current?.blur();
-    });
-    return () => hiding.remove();
-  }, [input]);
+  // Android keeps the focus when its keyboard is hidden, and focusing again would then do nothing.
+  const letKeyboardReopen = (): void => {
+    if (Platform.OS === 'android' && !Keyboard.isVisible()) input.current?.blur();
+  };
 
   return (
     <View>
@@ -64,6 +61,7 @@ export function CodeField({ digits, invalid, onChangeText, input }: Props): Reac
         onChangeText={onChangeText}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
+        onPress={letKeyboardReopen}
         autoFocus
         inputMode="numeric"
         autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}

@@ -4,9 +4,6 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/app-text';
 import { FieldError } from '@/components/ui/field-error';
 import { Icon } from '@/components/ui/icon';
-import { Notice } from '@/components/ui/notice';
-import { isVerdict } from '@/lib/auth/sign-in-failure';
-import { submitCode } from '@/lib/auth/sign-in-flow';
 import { useSignIn } from '@/lib/auth/sign-in-store';
 import { useFailureMessage } from '@/lib/auth/use-failure-message';
 import { useAnnouncement } from '@/lib/device/use-announcement';
@@ -25,12 +22,7 @@ export function CodeStatus(): ReactNode {
   const progress = isChecking ? t('signIn.code.checking') : resent;
   useAnnouncement(progress);
 
-  if (failure && message) {
-    if (isVerdict(failure)) return <FieldError message={message} />;
-    const retry = { label: t('common.retry'), onPress: () => void submitCode() };
-    const action = failure.during === 'verifying' ? retry : undefined;
-    return <Notice tone="caution" message={message} action={action} />;
-  }
+  if (message) return <FieldError message={message} />;
   return (
     <View role="status" style={styles.line}>
       {isChecking && <ActivityIndicator aria-hidden color={palette.action} />}

@@ -62,7 +62,7 @@ export function PhoneFields({ quiet, onSubmit }: Props): ReactNode {
   };
 
   return (
-    <View style={styles.group}>
+    <View>
       <View style={[styles.group, textScale <= STACK_ABOVE_TEXT_SCALE && styles.row]}>
         <LabelledInput
           {...BOTH_FIELDS}
@@ -87,6 +87,7 @@ export function PhoneFields({ quiet, onSubmit }: Props): ReactNode {
           textContentType="telephoneNumber"
           enterKeyHint="send"
           autoFocus
+          style={styles.digits}
           value={entry.number}
           invalid={error !== null && error !== 'unknown_country'}
           frameStyle={textScale <= STACK_ABOVE_TEXT_SCALE && styles.number}
@@ -96,7 +97,7 @@ export function PhoneFields({ quiet, onSubmit }: Props): ReactNode {
           onSubmitEditing={onSubmit}
         />
       </View>
-      <View id={HINT_ID} aria-live="polite">
+      <View id={HINT_ID} aria-live="polite" style={(!quiet || error !== null) && styles.hint}>
         {error && <FieldError message={explain(error)} />}
         {!quiet && problem && !error && (
           <AppText variant="support" colour="secondary">
@@ -119,4 +120,6 @@ const styles = StyleSheet.create({
   group: { gap: SPACE.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   number: { flex: 1 },
+  digits: { letterSpacing: 0.5 },
+  hint: { marginTop: SPACE.sm },
 });

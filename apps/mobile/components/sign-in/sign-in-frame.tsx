@@ -29,41 +29,45 @@ export function SignInFrame({ band, tallBand, tight, onHeight, children }: Props
   const isNarrow = useWindowDimensions().width < NARROW_BELOW_DP;
   const [bandHeight, setBandHeight] = useState(0);
   return (
-    <KeyboardFrame style={[styles.screen, { paddingTop: insets.top }]}>
-      <StatusBar style="light" />
-      <LinearGradient
-        colors={BRAND.band}
-        start={{ x: 0, y: 0 }}
-        end={{ x: 1, y: 1 }}
-        style={[styles.gradient, { height: insets.top + bandHeight }]}
-      />
-      <ScrollView
-        role="main"
-        bounces={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.grows}
-        onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
-      >
-        <View
-          style={[styles.band, tallBand && styles.grows]}
-          onLayout={({ nativeEvent }) => setBandHeight(nativeEvent.layout.height)}
+    <KeyboardFrame>
+      <View style={[styles.screen, { paddingTop: insets.top }]}>
+        <StatusBar style="light" />
+        <LinearGradient
+          colors={BRAND.band}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 1 }}
+          style={[styles.gradient, { height: insets.top + bandHeight }]}
+        />
+        <ScrollView
+          role="main"
+          bounces={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.grows}
+          onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
         >
-          {band}
-        </View>
-        <View style={[styles.page, !tallBand && styles.grows, { paddingBottom: insets.bottom }]}>
-          <View style={styles.column}>
-            <Panel style={[styles.card, isNarrow && styles.narrowCard, tight && styles.tightCard]}>
-              {children}
-            </Panel>
+          <View
+            style={[styles.band, tallBand && styles.grows]}
+            onLayout={({ nativeEvent }) => setBandHeight(nativeEvent.layout.height)}
+          >
+            {band}
           </View>
-        </View>
-      </ScrollView>
+          <View style={[styles.page, !tallBand && styles.grows, { paddingBottom: insets.bottom }]}>
+            <View style={styles.column}>
+              <Panel
+                style={[styles.card, isNarrow && styles.narrowCard, tight && styles.tightCard]}
+              >
+                {children}
+              </Panel>
+            </View>
+          </View>
+        </ScrollView>
+      </View>
     </KeyboardFrame>
   );
 }
 
 const useStyles = stylesByScheme((palette) => ({
-  screen: { backgroundColor: palette.page },
+  screen: { flex: 1, backgroundColor: BRAND.blue },
   gradient: { position: 'absolute', top: 0, left: 0, right: 0 },
   grows: { flexGrow: 1 },
   band: { ...COLUMN, paddingBottom: CARD_OVERLAP_DP },

@@ -8,6 +8,7 @@ import { goBack } from '@/lib/auth/sign-in-flow';
 import { useBackButton } from '@/lib/device/use-back-button';
 import { SPACE, TOUCH_TARGET_DP } from '@/lib/theme/metrics';
 import { BRAND } from '@/lib/theme/palette';
+import { useTextScale } from '@/lib/theme/typography';
 import { SignInFrame } from './sign-in-frame';
 
 const TIGHT_BELOW_DP = 480;
@@ -19,11 +20,11 @@ interface Props {
   children: ReactNode;
 }
 
-/** With a keyboard up the heading takes the logo's place, so that the button stays in sight. */
+/** With a keyboard up or large text, the heading takes the logo's place to keep the button in sight. */
 export function StepFrame({ heading, intro, children }: Props): ReactNode {
   const { t } = useTranslation();
   const [height, setHeight] = useState(useWindowDimensions().height);
-  const tight = height < TIGHT_BELOW_DP;
+  const tight = height / useTextScale() < TIGHT_BELOW_DP;
   useBackButton(true, goBack);
 
   const band = (
@@ -35,7 +36,13 @@ export function StepFrame({ heading, intro, children }: Props): ReactNode {
         onPress={goBack}
       />
       {tight ? (
-        <AppText variant="subheading" role="heading" maxScale={1.2} style={styles.barHeading}>
+        <AppText
+          variant="subheading"
+          role="heading"
+          aria-level={1}
+          maxScale={1.3}
+          style={styles.barHeading}
+        >
           {heading}
         </AppText>
       ) : (
@@ -49,7 +56,7 @@ export function StepFrame({ heading, intro, children }: Props): ReactNode {
     <SignInFrame band={band} tight={tight} onHeight={setHeight}>
       {!tight && (
         <View style={styles.words}>
-          <AppText variant="heading" role="heading" maxScale={1.5}>
+          <AppText variant="heading" role="heading" aria-level={1} maxScale={1.5}>
             {heading}
           </AppText>
           {intro !== undefined && (

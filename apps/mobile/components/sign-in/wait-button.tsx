@@ -1,8 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
-import { Touchable } from '@/components/ui/touchable';
 import type { Wait } from '@/lib/auth/countdown';
 import { useSecondsLeft } from '@/lib/auth/use-seconds-left';
 import { TOUCH_TARGET_DP } from '@/lib/theme/metrics';
@@ -17,16 +16,16 @@ export function WaitButton({ wait, waitingLabel, ...button }: Props): ReactNode 
   const seconds = useSecondsLeft(wait);
   if (seconds === 0) return <ActionButton {...button} />;
   return (
-    <Touchable disabled style={styles.waiting}>
+    <Pressable role="button" disabled style={styles.waiting}>
       <AppText variant="support" colour="secondary" centred style={styles.countdown}>
         {waitingLabel(seconds)}
       </AppText>
-    </Touchable>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   // Not dimmed like other disabled buttons, since it is there to be read.
-  waiting: { minHeight: TOUCH_TARGET_DP, justifyContent: 'center', opacity: 1 },
+  waiting: { minHeight: TOUCH_TARGET_DP, justifyContent: 'center' },
   countdown: { fontVariant: ['tabular-nums'] },
 });

@@ -44,11 +44,15 @@ function toEntry({ callingCode, national }: PhoneParts): PhoneEntry {
   return { prefix: `+${callingCode}`, number };
 }
 
+function hasOneMore(longer: string, shorter: string): boolean {
+  return [...longer].some((_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter);
+}
+
 /** A paste or an autofill is split at once. Typed text is left alone, so the caret stays put. */
 export function withNumberText(entry: PhoneEntry, text: string): PhoneEntry {
   const full = findFullNumber(text, entry.prefix);
   if (!full) return { ...entry, number: text };
-  const isKeystroke = Math.abs(text.length - entry.number.length) === 1;
+  const isKeystroke = hasOneMore(text, entry.number) || hasOneMore(entry.number, text);
   return isKeystroke ? { ...toEntry(full), number: text } : toEntry(full);
 }
 

@@ -6,6 +6,7 @@ import {
 } from '@tolotra/shared';
 import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
+import { onReconnect } from '@/lib/api/connection';
 import { readRetryAfter, toProblem } from '@/lib/api/problem';
 import { publicApi } from '@/lib/api/transport';
 import { readCodeText } from './code-text';
@@ -75,6 +76,7 @@ export async function sendCode(): Promise<void> {
   const check = checkEntry(state.entry);
   if (state.busy || !check.valid || secondsLeft(lockWait(state)) > 0) return;
   useSession.setState({ endedBy: null });
+  tidyPhone();
   void saveSignIn({ busy: 'sending', failure: null, justResent: false, digits: '' });
   await saveSignIn({ ...(await askForCode(check.e164)), busy: null });
   // A slow SMS may have been typed in meanwhile.
@@ -89,6 +91,14 @@ export function editCode(text: string): void {
   void submitCode();
 }
 
+/** The server repeats a sign-in whose reply was lost for two minutes only, so don't wait for a tap. */
+function submitOnReconnect(): void {
+  const stop = onReconnect(() => {
+    stop();
+    void submitCode();
+  });
+}
+
 export async function submitCode(): Promise<void> {
   const { digits: code, sent, unanswered, busy } = useSignIn.getState();
   if (busy || !sent || code.length < SMS_CODE_DIGITS) return;
@@ -101,6 +111,7 @@ export async function submitCode(): Promise<void> {
     await forgetSignIn();
   } catch (error) {
     const failure = toFailure(toProblem(error), 'verifying');
+    if (failure.reason === 'offline' && attempt !== unanswered) submitOnReconnect();
     await saveSignIn({
       busy: null,
       failure,

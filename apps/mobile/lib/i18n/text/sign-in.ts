@@ -2,14 +2,14 @@ import { defineText } from '../define-text';
 
 export const signIn = defineText({
   en: {
-    slogan: 'Madagascar’s job offers, matched to you.',
+    slogan: 'Madagascar’s jobs, matched to\u00a0you.',
     language: { heading: 'Choose your language' },
     phone: {
       heading: 'Sign in',
       intro: 'New or returning, your number is all you need. We text you a code.',
       prefix: 'Prefix',
       number: 'Phone number',
-      example: '34 12 345 67',
+      example: '3X XX XXX XX',
       send: 'Send code',
       sendIn: 'Send code in {{seconds}} s',
       willGoTo: 'SMS to {{phone}}',
@@ -74,7 +74,7 @@ export const signIn = defineText({
       intro: 'Déjà un compte ou non, votre numéro suffit. Vous recevrez un code par SMS.',
       prefix: 'Indicatif',
       number: 'Numéro de téléphone',
-      example: '34 12 345 67',
+      example: '3X XX XXX XX',
       send: 'Envoyer le code',
       sendIn: 'Envoyer le code dans {{seconds}}\u00a0s',
       willGoTo: 'SMS au {{phone}}',
@@ -143,7 +143,7 @@ export const signIn = defineText({
         'Na efa manana kaonty na tsia, ampy ny laharanao. Handefasanay kaody amin’ny SMS ianao.',
       prefix: 'Firenena',
       number: 'Laharana finday',
-      example: '34 12 345 67',
+      example: '3X XX XXX XX',
       send: 'Alefaso ny kaody',
       sendIn: 'Alefaso ny kaody afaka {{seconds}}\u00a0s',
       willGoTo: 'SMS ho an’ny {{phone}}',
