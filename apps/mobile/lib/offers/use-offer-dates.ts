@@ -17,7 +17,7 @@ export function useOfferDates(): Record<'age' | 'date', (iso: string) => string>
     },
     date(iso) {
       const day = new Date(Date.parse(iso) + MADAGASCAR_OFFSET_MS);
-      const month = t('offer.months').split(',')[day.getUTCMonth()];
+      const month = t('offer.months').split(',')[day.getUTCMonth()] ?? '';
       return t('offer.date', { day: day.getUTCDate(), month, year: day.getUTCFullYear() });
     },
   };
