@@ -1,6 +1,6 @@
 import type { Language, VerifiedSignIn } from '@tolotra/shared';
-import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
+import { randomUUID } from '@/lib/device/random-uuid';
 import {
   readSaved,
   sealSaved,

@@ -4,11 +4,11 @@ import {
   SMS_RESEND_WAIT_SECONDS,
   type VerifiedSignIn,
 } from '@tolotra/shared';
-import { randomUUID } from 'expo-crypto';
 import i18next from 'i18next';
 import { onReconnect } from '@/lib/api/connection';
 import { readRetryAfter, toProblem } from '@/lib/api/problem';
 import { publicApi } from '@/lib/api/transport';
+import { randomUUID } from '@/lib/device/random-uuid';
 import { readCodeText } from './code-text';
 import { secondsLeft, startWait } from './countdown';
 import { checkEntry, type PhoneEntry, tidied } from './phone-entry';
