@@ -19,7 +19,7 @@ export function PhoneScreen(): ReactNode {
   return (
     <StepFrame heading={t('signIn.phone.heading')} intro={t('signIn.phone.intro')}>
       {endedBy && <Notice message={t(`signIn.ended.${endedBy}`)} />}
-      <PhoneFields quiet={failure !== undefined || endedBy !== null} onSubmit={send} />
+      <PhoneFields quiet={failure !== undefined} onSubmit={send} />
       {failure && <Notice tone="caution" message={failure} />}
       <WaitButton
         label={t('signIn.phone.send')}

@@ -1,8 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/ui/action-button';
 import { EmptyPanel } from '@/components/ui/empty-panel';
+import { Logo } from '@/components/ui/logo';
 import { COLUMN, SPACE } from '@/lib/theme/metrics';
 
 interface Props {
@@ -21,6 +22,9 @@ export function TroubleScreen({ trouble, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   return (
     <ScrollView role="main" contentContainerStyle={styles.centre}>
+      <View role="heading" aria-level={1} style={styles.logo}>
+        <Logo />
+      </View>
       <EmptyPanel
         icon={ICONS[trouble]}
         heading={t(`signIn.trouble.${trouble}.heading`)}
@@ -33,5 +37,6 @@ export function TroubleScreen({ trouble, onRetry }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  logo: { alignSelf: 'center', marginBottom: SPACE.lg },
   centre: { ...COLUMN, flexGrow: 1, justifyContent: 'center', padding: SPACE.md },
 });
