@@ -18,7 +18,7 @@ import { SettingsRow } from './settings-row';
 
 export function NotificationRows(): ReactNode {
   const { t } = useTranslation();
-  const { data, error, refetch } = useNotificationChoices();
+  const { data, error, refetch } = useNotificationChoices({ recheck: true });
   if (data) return <LoadedRows saved={data} />;
   if (!error) return <Waiting />;
   return (

@@ -59,7 +59,7 @@ export function ConfirmDialog({
       >
         <Panel style={styles.panel}>
           <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-            <AppText variant="subheading" role="heading" maxScale={BAR_TEXT_SCALE}>
+            <AppText variant="subheading" role="heading" aria-level={1} maxScale={BAR_TEXT_SCALE}>
               {heading}
             </AppText>
             {message !== undefined && <AppText>{message}</AppText>}

@@ -11,9 +11,11 @@ import { api } from '@/lib/api/client';
 
 const PROFILE_KEY = ['profile'];
 
-export function useSavedProfile(): UseQueryResult<SavedProfile> {
+/** `recheck` asks the server again on mount, since another phone may have changed it. */
+export function useSavedProfile({ recheck = false } = {}): UseQueryResult<SavedProfile> {
   return useQuery({
     queryKey: PROFILE_KEY,
+    refetchOnMount: recheck ? 'always' : true,
     queryFn: async () => (await api.get<SavedProfile>('/profile')).data,
   });
 }

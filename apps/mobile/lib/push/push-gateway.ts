@@ -1,5 +1,4 @@
-import { randomUUID } from 'expo-crypto';
-
+import { randomUUID } from '@/lib/device/random-uuid';
 import { readSaved, writeSaved } from '@/lib/storage/saved-values';
 
 export interface PushGateway {

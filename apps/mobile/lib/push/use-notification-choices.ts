@@ -17,9 +17,13 @@ const CHOICES_KEY = ['notification-settings'];
 /** A phone with no zone set reports `GMT` or a bare offset, which says nothing of where it is. */
 const PLACE_ZONE = /^[A-Za-z]+\//;
 
-export function useNotificationChoices(): UseQueryResult<NotificationChoices> {
+/** `recheck` asks the server again on mount, since another phone may have changed them. */
+export function useNotificationChoices({
+  recheck = false,
+} = {}): UseQueryResult<NotificationChoices> {
   return useQuery({
     queryKey: CHOICES_KEY,
+    refetchOnMount: recheck ? 'always' : true,
     queryFn: async () => (await api.get<NotificationChoices>(ROUTE)).data,
   });
 }
