@@ -19,7 +19,13 @@ export function TabPage({ heading, children }: Props): ReactNode {
     <View role="main" style={[styles.page, { paddingTop: useSafeAreaInsets().top }]}>
       <View style={styles.column}>
         {heading !== undefined && (
-          <AppText variant="heading" role="heading" maxScale={1.3} style={styles.heading}>
+          <AppText
+            variant="heading"
+            role="heading"
+            aria-level={1}
+            maxScale={1.3}
+            style={styles.heading}
+          >
             {heading}
           </AppText>
         )}

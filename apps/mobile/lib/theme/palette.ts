@@ -67,3 +67,25 @@ export function useScheme(): Scheme {
 export function usePalette(): Palette {
   return PALETTES[useScheme()];
 }
+
+/** The tutorial dims the page in both schemes, so its own colours are the same in both. */
+export const SPOTLIGHT = {
+  dim: '#0c1426',
+  title: '#ffffff',
+  text: '#c8d4e3',
+  muted: '#74839b',
+  faint: 'rgba(255, 255, 255, 0.16)',
+  like: '#86efac',
+  pass: '#fca5a5',
+  detail: BRAND.sky,
+} as const;
+
+export const HAND = {
+  skin: '#cd9163',
+  line: '#6b3d1f',
+  nail: '#f3d5bd',
+  sleeve: BRAND.blue,
+  cuff: BRAND.sky,
+  rim: BRAND.white,
+  shadow: '#08101f',
+} as const;

@@ -1,3 +1,55 @@
 import { defineText } from '../define-text';
 
-export const tutorial = defineText({ en: {}, fr: {}, mg: {} });
+export const tutorial = defineText({
+  en: {
+    title: 'How it works',
+    like: { gesture: 'Swipe right', result: 'if you are interested' },
+    pass: { gesture: 'Swipe left', result: 'to pass' },
+    detail: { gesture: 'Tap the card', result: 'to see the details' },
+    ready: { gesture: 'Well done!', result: 'You know all three' },
+    note: 'The star keeps an offer. Liking does not apply for the job.',
+    spoken: 'The same actions are on the Like and Pass buttons under the card.',
+    gotIt: 'Got it',
+    glimpse: 'Offer details',
+    example: {
+      label: 'Example',
+      title: 'Sales assistant',
+      company: 'Example company',
+      description: 'This card is only for practice. Real offers will appear here.',
+    },
+  },
+  fr: {
+    title: 'Comment ça marche',
+    like: { gesture: 'Glissez à droite', result: 'si l’offre vous plaît' },
+    pass: { gesture: 'Glissez à gauche', result: 'pour passer' },
+    detail: { gesture: 'Touchez la carte', result: 'pour voir le détail' },
+    ready: { gesture: 'Bravo !', result: 'Vous savez tout faire' },
+    note: 'L’étoile garde une offre. Aimer n’envoie pas de candidature.',
+    spoken: 'Les mêmes actions sont sur les boutons J’aime et Passer, sous la carte.',
+    gotIt: 'J’ai compris',
+    glimpse: 'Détail de l’offre',
+    example: {
+      label: 'Exemple',
+      title: 'Assistant commercial',
+      company: 'Société Exemple',
+      description: 'Cette carte sert à vous entraîner. Les vraies offres s’afficheront ici.',
+    },
+  },
+  mg: {
+    title: 'Fomba fampiasa',
+    like: { gesture: 'Akisaho miankavanana', result: 'raha mahaliana anao' },
+    pass: { gesture: 'Akisaho miankavia', result: 'raha handingana' },
+    detail: { gesture: 'Kitiho ny karatra', result: 'hijerena ny antsipirihany' },
+    ready: { gesture: 'Tsara be!', result: 'Hainao izy telo' },
+    note: 'Ny kintana no mitahiry tolotra. Tsy fangatahana asa ny « Tiako ».',
+    spoken: 'Azo atao amin’ny bokotra Tiako sy Dinganina eo ambanin’ny karatra koa ireo.',
+    gotIt: 'Azoko',
+    glimpse: 'Antsipirihan’ny tolotra',
+    example: {
+      label: 'Ohatra',
+      title: 'Mpanampy amin’ny varotra',
+      company: 'Orinasa Ohatra',
+      description: 'Fanazaran-tena ihany ity karatra ity. Eto no hisehoan’ny tena tolotra.',
+    },
+  },
+});

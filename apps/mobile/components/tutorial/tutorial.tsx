@@ -1,0 +1,132 @@
+import type { ScoredOffer } from '@tolotra/shared';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CardStage } from '@/components/deck/card-stage';
+import { DeckButtons } from '@/components/deck/deck-buttons';
+import { ActionButton } from '@/components/ui/action-button';
+import { AppText } from '@/components/ui/app-text';
+import { moveFocus } from '@/lib/device/move-focus';
+import { useBackButton } from '@/lib/device/use-back-button';
+import { COLUMN, SPACE } from '@/lib/theme/metrics';
+import { SPOTLIGHT } from '@/lib/theme/palette';
+import { MAX_TEXT_SCALE } from '@/lib/theme/typography';
+import { LESSONS } from '@/lib/tutorial/timeline';
+import { useRehearsal } from '@/lib/tutorial/use-rehearsal';
+
+import { Finger } from './finger';
+import { MovingCaptions } from './moving-captions';
+import { PracticeCard } from './practice-card';
+import { StillCaptions } from './still-captions';
+
+/** With less height than this, the buttons give their room to the card. */
+const BUTTONS_FIT_DP = 470;
+
+/** Nothing here scrolls, so text grows only as far as leaves the card room for the hand. */
+function textCeiling(height: number): number {
+  return Math.max(1, Math.min(MAX_TEXT_SCALE, 1 + (height - 470) / 380));
+}
+
+interface Props {
+  offer: ScoredOffer | undefined;
+  /** False in the background and on other tabs. */
+  watched: boolean;
+  onDone: () => void;
+}
+
+/** Takes the deck's place while it plays, so that nothing beneath it can be reached or recorded. */
+export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
+  const { t } = useTranslation();
+  const still = useReducedMotion();
+  const { left, made, playing, pose, presence, cardX, glimpse, gesture } = useRehearsal(
+    watched,
+    still,
+  );
+  const [height, setHeight] = useState(0);
+  const maxScale = textCeiling(height);
+  const instructions = useRef<View>(null);
+
+  useBackButton(watched, onDone);
+  useEffect(() => (instructions.current ? moveFocus(instructions.current) : undefined), []);
+
+  const spoken = [
+    `${t('tutorial.title')}.`,
+    ...LESSONS.map(
+      (lesson) => `${t(`tutorial.${lesson}.gesture`)} ${t(`tutorial.${lesson}.result`)}.`,
+    ),
+    t('tutorial.spoken'),
+    t('tutorial.note'),
+  ].join(' ');
+
+  return (
+    <View role="main" style={[styles.dimmed, { paddingTop: useSafeAreaInsets().top }]}>
+      {watched && <StatusBar style="light" />}
+      <View
+        style={styles.column}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+      >
+        <View
+          ref={instructions}
+          accessible
+          role="heading"
+          aria-level={1}
+          aria-label={spoken}
+          tabIndex={-1}
+          style={styles.captions}
+        >
+          <View aria-hidden>
+            {still ? (
+              <StillCaptions left={left} maxScale={maxScale} />
+            ) : (
+              <MovingCaptions
+                left={left}
+                pose={pose}
+                pinned={left.length === 0 ? 'ready' : made}
+                held={!playing}
+                maxScale={maxScale}
+              />
+            )}
+          </View>
+        </View>
+        <CardStage>
+          {(cardHeight) => (
+            <>
+              <PracticeCard
+                offer={offer}
+                height={cardHeight}
+                x={cardX}
+                glimpse={glimpse}
+                gesture={gesture}
+              />
+              <Finger pose={pose} presence={presence} cardHeight={cardHeight} still={still} />
+            </>
+          )}
+        </CardStage>
+        {height >= BUTTONS_FIT_DP && <DeckButtons forShow lean={cardX} disabled={['undo']} />}
+        <View style={styles.closing}>
+          <AppText aria-hidden variant="label" centred maxScale={maxScale} style={styles.note}>
+            {t('tutorial.note')}
+          </AppText>
+          <ActionButton label={t('tutorial.gotIt')} maxScale={maxScale} onPress={onDone} />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dimmed: { flex: 1, backgroundColor: SPOTLIGHT.dim },
+  column: { ...COLUMN, flex: 1 },
+  captions: {
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 10,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  closing: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  note: { color: SPOTLIGHT.text },
+});
