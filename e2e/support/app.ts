@@ -4,7 +4,7 @@ import { axeViolations, saveScreenshot } from './inspect.ts';
 import { controlNetwork } from './network.ts';
 import type { Server } from './server.ts';
 import { touchScreen } from './touch.ts';
-import { createUser, type UserOptions } from './users.ts';
+import { createUser, type User, type UserOptions } from './users.ts';
 
 export const USUAL_PHONE = { width: 360, height: 740 };
 export const SMALL_PHONE = { width: 320, height: 568 };
@@ -22,7 +22,13 @@ export interface PhoneOptions {
   saved?: Record<string, unknown>;
 }
 
+export interface SignedInOptions extends PhoneOptions, UserOptions {
+  /** Runs before the app opens. */
+  prepare?: (user: User) => Promise<void>;
+}
+
 export type App = Awaited<ReturnType<typeof openApp>>;
+export type SignedInApp = Awaited<ReturnType<typeof openSignedIn>>;
 
 /** Opens the app on a fresh phone, until the test ends. An uncaught error fails the test. */
 export async function openApp(server: Server, options: PhoneOptions = {}) {
@@ -61,6 +67,8 @@ export async function openApp(server: Server, options: PhoneOptions = {}) {
     ...network,
     ...touchScreen(cdp),
     button: (name: string | RegExp) => page.getByRole('button', { name, exact: true }),
+    radio: (name: string | RegExp) => page.getByRole('radio', { name, exact: true }),
+    checkbox: (name: string | RegExp) => page.getByRole('checkbox', { name, exact: true }),
     /** Waits until this text is on the screen. */
     sees: (text: string | RegExp) =>
       page.getByText(text).filter({ visible: true }).first().waitFor(),
@@ -78,8 +86,9 @@ export async function openApp(server: Server, options: PhoneOptions = {}) {
 }
 
 /** By default the user has the default profile, reads English and has seen the tutorial. */
-export async function openSignedIn(server: Server, options: PhoneOptions & UserOptions = {}) {
+export async function openSignedIn(server: Server, options: SignedInOptions = {}) {
   const user = await createUser(server, options);
+  await options.prepare?.(user);
   const app = await openApp(server, { ...options, saved: { ...user.saved, ...options.saved } });
   return { ...app, user };
 }
