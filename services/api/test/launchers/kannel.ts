@@ -20,9 +20,12 @@ export interface ReceivedSms {
 
 export type ThrowawayKannel = Awaited<ReturnType<typeof startKannel>>;
 
+export function hasKannel(): boolean {
+  return PROGRAMS.every((name) => findProgram(name, DEBIAN_FOLDERS));
+}
+
 export function canRunKannel(): boolean {
-  const found = PROGRAMS.every((name) => findProgram(name, DEBIAN_FOLDERS));
-  return canRun('Kannel (kannel and kannel-extras)', found);
+  return canRun('Kannel (kannel and kannel-extras)', hasKannel());
 }
 
 function configuration(ports: Record<'admin' | 'box' | 'smsc' | 'sendsms', number>): string {

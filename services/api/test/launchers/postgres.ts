@@ -23,7 +23,7 @@ export interface ThrowawayPostgres {
   stop(): Promise<void>;
 }
 
-function findInitdb(): string | undefined {
+export function findInitdb(): string | undefined {
   const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME).reverse() : [];
   return findProgram(
     'initdb',
