@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { AccountsController } from './accounts.controller.ts';
+import { Accounts } from './accounts.service.ts';
 
-@Module({})
+@Module({ controllers: [AccountsController], providers: [Accounts] })
 export class AccountsModule {}

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { NotificationSettingsController } from './notification-settings.controller.ts';
+import { NotificationPreferences } from './notification-settings.service.ts';
 
-@Module({})
+@Module({ controllers: [NotificationSettingsController], providers: [NotificationPreferences] })
 export class AlertsModule {}

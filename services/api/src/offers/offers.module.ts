@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { OfferViews } from './offer-views.service.ts';
 
-@Module({})
+@Module({ providers: [OfferViews], exports: [OfferViews] })
 export class OffersModule {}

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { CandidateProfileController } from './profiles.controller.ts';
+import { CandidateProfiles } from './profiles.service.ts';
 
-@Module({})
+@Module({ controllers: [CandidateProfileController], providers: [CandidateProfiles] })
 export class CandidateProfilesModule {}
