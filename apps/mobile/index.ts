@@ -2,8 +2,8 @@ import '@/lib/i18n/i18n';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { Root } from '@/app/root';
+import { TolotraApp } from '@/app/root';
 
 // The splash stays until the saved state is read, so a signed-in user never glimpses Sign-in.
 void preventAutoHideAsync();
-registerRootComponent(Root);
+registerRootComponent(TolotraApp);

@@ -13,7 +13,7 @@ import { AccessibilityInfo, AppState, Platform } from 'react-native';
 
 import { writeSaved } from '@/lib/storage/saved-values';
 
-import { Root } from './root';
+import { TolotraApp } from './root';
 
 const mockSignedIn = jest.fn();
 jest.mock('./signed-in-loader', () => ({
@@ -44,7 +44,7 @@ async function type(testID, ...texts) {
 }
 
 async function open() {
-  render(<Root />);
+  render(<TolotraApp />);
   await act(settle);
 }
 

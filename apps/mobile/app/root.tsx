@@ -4,7 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { TroubleScreen } from '@/components/sign-in/trouble-screen';
-import { API_URL } from '@/lib/api/address';
+import { SERVER_ADDRESS } from '@/lib/api/address';
 import { watchConnection } from '@/lib/api/health-probe';
 import { useSession } from '@/lib/auth/session';
 import { useSignIn } from '@/lib/auth/sign-in-store';
@@ -27,13 +27,13 @@ function CurrentScreen(): ReactNode {
     if (step === 'code') void loadSignedInApp();
   }, [step]);
 
-  if (API_URL === null) return <TroubleScreen trouble="noAddress" />;
+  if (SERVER_ADDRESS === null) return <TroubleScreen trouble="noAddress" />;
   if (userId) return <SignedInLoader key={userId} />;
   if (step === 'language') return <LanguageScreen />;
   return step === 'code' && sent ? <CodeScreen sent={sent} /> : <PhoneScreen />;
 }
 
-export function Root(): ReactNode {
+export function TolotraApp(): ReactNode {
   const palette = usePalette();
   const [isRestored, setRestored] = useState(false);
   const isReady = useTypeface() && isRestored;

@@ -16,7 +16,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(async (key, text) => void mockKeychain.set(key, text)),
 }));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('@/lib/api/address', () => ({ API_URL: 'https://tolotra.example/api/v1' }));
+jest.mock('@/lib/api/address', () => ({ SERVER_ADDRESS: 'https://tolotra.example/api/v1' }));
 
 export const keychainText = () => [...mockKeychain.values()].join();
 

@@ -3,7 +3,7 @@ function addressOf(apiUrl, isDevelopment) {
   jest.isolateModules(() => {
     jest.doMock('expo-constants', () => ({ expoConfig: { extra: { apiUrl } } }));
     global.__DEV__ = isDevelopment;
-    url = jest.requireActual('./address').API_URL;
+    url = jest.requireActual('./address').SERVER_ADDRESS;
     global.__DEV__ = true;
   });
   return url;

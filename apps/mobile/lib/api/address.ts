@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 const API_PATH = '/api/v1';
 
 /** Null when this build has no address that it may use. */
-function findApiUrl(): string | null {
+function findServerAddress(): string | null {
   const configured: unknown = Constants.expoConfig?.extra?.apiUrl;
   const origin = typeof configured === 'string' ? configured.trim().replace(/\/+$/, '') : '';
   // In a release the web build is served by the API itself.
@@ -13,4 +13,4 @@ function findApiUrl(): string | null {
   return allowed.test(origin) ? `${origin}${API_PATH}` : null;
 }
 
-export const API_URL = findApiUrl();
+export const SERVER_ADDRESS = findServerAddress();

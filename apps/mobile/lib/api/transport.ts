@@ -1,6 +1,6 @@
 import { API_MARK_HEADER } from '@tolotra/shared';
 import axios, { type AxiosInstance, type AxiosResponse, isAxiosError, isCancel } from 'axios';
-import { API_URL } from './address';
+import { SERVER_ADDRESS } from './address';
 import { noteConnection } from './connection';
 
 const REQUEST_LIMIT_MS = 10_000;
@@ -16,7 +16,10 @@ function failUnanswered(cause?: unknown): never {
 }
 
 export function createTransport(): AxiosInstance {
-  const transport = axios.create({ baseURL: API_URL ?? undefined, timeout: REQUEST_LIMIT_MS });
+  const transport = axios.create({
+    baseURL: SERVER_ADDRESS ?? undefined,
+    timeout: REQUEST_LIMIT_MS,
+  });
   transport.interceptors.response.use(
     (response) => {
       if (!isFromOurServer(response)) failUnanswered();
