@@ -27,7 +27,7 @@ export async function openDatabase(
   const { EmbeddedDatabase } = await import('./embedded-database.ts');
   if (databaseUrl) return EmbeddedDatabase.inMemory();
   createDataDir(dataDir);
-  return EmbeddedDatabase.inFolder(embeddedFolder(dataDir));
+  return EmbeddedDatabase.inFolder(embeddedFolder(dataDir), dataDir);
 }
 
 async function findDatabase(settings: DatabaseSettings): Promise<SqlDatabase> {

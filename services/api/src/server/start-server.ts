@@ -58,8 +58,7 @@ export async function startServer(
     });
     const httpServer: Server = app.getHttpServer();
     closers.push(() => drain(httpServer));
-    if (await takesCommands(settings))
-      closers.push(await listenForCommands(database, settings.dataDir));
+    if (await takesCommands(settings)) closers.push(await listenForCommands(database, settings));
 
     const { port } = httpServer.address() as AddressInfo;
     const url = `http://${host.includes(':') ? `[${host}]` : host}:${port}`;

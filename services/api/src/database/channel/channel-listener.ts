@@ -4,6 +4,7 @@ import { rename, rm, writeFile } from 'node:fs/promises';
 import { createServer } from 'node:net';
 import type { AddressInfo, Socket } from 'node:net';
 import { createDataDir } from '../../config/local-secret.ts';
+import type { DatabaseSettings } from '../../config/settings.ts';
 import type { Sql, SqlDatabase } from '../sql-database.ts';
 import { addressFile, CHANNEL_HOST, messageReader, readAddress, writeMessage } from './protocol.ts';
 import type { ChannelAddress, ChannelReply, ChannelRequest } from './protocol.ts';
@@ -52,7 +53,7 @@ function admit(socket: Socket, key: Buffer, database: SqlDatabase): void {
 /** Lets the operator's commands use this server's database. Returns the way to stop. */
 export async function listenForCommands(
   database: SqlDatabase,
-  dataDir: string,
+  { dataDir, databaseUrl }: DatabaseSettings,
 ): Promise<() => Promise<void>> {
   const key = randomBytes(32).toString('hex');
   const sockets = new Set<Socket>();
@@ -63,7 +64,7 @@ export async function listenForCommands(
   await once(listener.listen(0, CHANNEL_HOST), 'listening');
 
   const { port } = listener.address() as AddressInfo;
-  const address: ChannelAddress = { port, key, label: database.label };
+  const address: ChannelAddress = { port, key, label: database.label, holdsFolder: !databaseUrl };
   const file = addressFile(dataDir);
   createDataDir(dataDir);
   await writeFile(`${file}.${port}`, JSON.stringify(address), { mode: 0o600 });

@@ -18,7 +18,7 @@ let stopListening: () => Promise<void>;
 beforeAll(async () => {
   database = await openTestDatabase();
   await database.exec('CREATE TABLE notes (text text)');
-  stopListening = await listenForCommands(database, dataDir);
+  stopListening = await listenForCommands(database, { dataDir, databaseUrl: undefined });
   channel = (await ChannelDatabase.find(dataDir))!;
 });
 beforeEach(async () => void (await database.exec('DELETE FROM notes')));

@@ -14,6 +14,8 @@ export interface ChannelAddress {
   port: number;
   key: string;
   label: string;
+  /** Whether the server has the embedded database of this DATA_DIR open. */
+  holdsFolder: boolean;
 }
 
 export type ChannelRequest =
