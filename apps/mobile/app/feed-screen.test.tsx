@@ -62,6 +62,12 @@ async function showFeed(props = {}) {
   return (more) => screen.rerender(tree(more));
 }
 
+// gesture-handler calls findNodeHandle, and StrictMode reports each call with a page of stack.
+const report = console.error;
+jest.spyOn(console, 'error').mockImplementation((...parts) => {
+  if (!parts.includes('findNodeHandle')) report(...parts);
+});
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 

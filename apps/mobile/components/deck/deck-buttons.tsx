@@ -72,7 +72,7 @@ export function DeckButtons({
       aria-disabled={settling}
       aria-hidden={forShow}
       pointerEvents={forShow ? 'none' : 'auto'}
-      style={styles.row}
+      style={[styles.row, forShow && styles.unlabelled]}
     >
       {buttons.map(({ name, ...look }) => (
         <RoundButton
@@ -91,4 +91,5 @@ export function DeckButtons({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  unlabelled: { paddingVertical: SPACE.xs },
 });

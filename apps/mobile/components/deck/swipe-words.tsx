@@ -21,7 +21,7 @@ function SwipeWord({ action, x }: { action: SwipeAction; x: DerivedValue<number>
   const palette = usePalette();
   const { icon, colour } = SWIPE_LOOKS[action];
   const shown = useAnimatedStyle(() => ({
-    opacity: Math.min(1, leanToward(action, x.get()) * 1.5),
+    opacity: Math.min(1, leanToward(action, x.get()) * 2),
   }));
   // The word sits on the side of the card that stays on screen.
   const side = action === 'like' ? 'flex-start' : 'flex-end';
@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     ...MOVING_LAYER,
     paddingHorizontal: SPACE.md,
-    paddingTop: 14,
+    paddingTop: 12,
     pointerEvents: 'none',
   },
   stamp: {

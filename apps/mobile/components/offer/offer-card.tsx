@@ -22,7 +22,7 @@ const OPENING_CHARS = 700;
 const LONG_TITLE_CHARS = 48;
 /** The height that a card needs for everything but its description, at normal text size. */
 const ROOMY_DP = 320;
-const TIGHT_DP = 240;
+const TIGHT_DP = 285;
 
 interface Props {
   offer: CardOffer;

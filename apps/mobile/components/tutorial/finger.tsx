@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
@@ -15,7 +15,9 @@ const TOUCH_DP = 34;
 const ARROW_DP = 40;
 const RESTING_DEGREES = -10;
 /** Room under the fingertip for the hand when it is lifted and turned. */
-const HAND_REACH_DP = HAND_DP.height + 20;
+const HAND_REACH_DP = HAND_DP.height + 18;
+/** On a card of this height the hand has its drawn size. */
+const USUAL_CARD_DP = 360;
 
 interface Props extends Show {
   cardHeight: number;
@@ -25,6 +27,8 @@ interface Props extends Show {
 
 /** The last child of the card stage, above every card. */
 export function Finger({ pose, presence, cardHeight, still }: Props): ReactNode {
+  const size = Math.max(0.82, Math.min(1.15, cardHeight / USUAL_CARD_DP));
+  const restingY = Math.min(cardHeight * 0.64, cardHeight - HAND_REACH_DP * size);
   const tip = useAnimatedStyle(() => ({
     opacity: presence.get(),
     transform: [{ translateX: pose.get().handX }, { translateY: pose.get().handY }],
@@ -32,7 +36,7 @@ export function Finger({ pose, presence, cardHeight, still }: Props): ReactNode 
   const hand = useAnimatedStyle(() => ({
     transform: [
       { rotate: `${RESTING_DEGREES + pose.get().handDegrees}deg` },
-      { scale: 0.96 + 0.1 * pose.get().lift },
+      { scale: size * (0.96 + 0.1 * pose.get().lift) },
     ],
   }));
   // The shadow closes in and darkens as the hand comes down, which is what shows its height.
@@ -54,9 +58,7 @@ export function Finger({ pose, presence, cardHeight, still }: Props): ReactNode 
       pointerEvents="none"
       style={styles.layer}
     >
-      <Animated.View
-        style={[styles.tip, { top: Math.min(cardHeight * 0.62, cardHeight - HAND_REACH_DP) }, tip]}
-      >
+      <Animated.View style={[styles.tip, { top: restingY }, tip]}>
         {still && (
           <>
             <View style={[styles.arrow, { left: -48 - ARROW_DP }]}>
@@ -84,15 +86,16 @@ export function Finger({ pose, presence, cardHeight, still }: Props): ReactNode 
   );
 }
 
-const aroundTip = (size: number) =>
-  ({
+function aroundTip(size: number): ViewStyle {
+  return {
     position: 'absolute',
     left: -size / 2,
     top: -size / 2,
     width: size,
     height: size,
     borderRadius: CORNER.pill,
-  }) as const;
+  };
+}
 
 // Android cuts a translucent group off at its own edges, so the shadow's has room for its blur.
 const BLUR_ROOM_DP = 16;

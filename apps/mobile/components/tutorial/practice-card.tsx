@@ -1,7 +1,7 @@
 import type { ScoredOffer } from '@tolotra/shared';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
 import { useSharedValue, type DerivedValue } from 'react-native-reanimated';
 
@@ -11,6 +11,7 @@ import { OfferCard } from '@/components/offer/offer-card';
 import { panelSurface } from '@/components/ui/panel';
 import { Pill } from '@/components/ui/pill';
 import { useExampleOffer } from '@/lib/tutorial/use-example-offer';
+import { CORNER } from '@/lib/theme/metrics';
 import { stylesByScheme } from '@/lib/theme/styles-by-scheme';
 
 import { DetailGlimpse } from './detail-glimpse';
@@ -49,7 +50,7 @@ export function PracticeCard({ offer, height, x, glimpse, gesture }: Props): Rea
       </CardLayer>
       <CardLayer testID="card-layer" aria-hidden x={x} depth={zero}>
         <GestureDetector gesture={gesture}>
-          <View testID="offer-card" collapsable={false} style={StyleSheet.absoluteFill}>
+          <View testID="offer-card" collapsable={false} style={styles.lit}>
             <OfferCard
               offer={shown}
               height={height}
@@ -68,5 +69,6 @@ export function PracticeCard({ offer, height, x, glimpse, gesture }: Props): Rea
 }
 
 const useStyles = stylesByScheme((palette) => ({
-  next: { ...panelSurface(palette), flex: 1, opacity: 0.3 },
+  lit: { flex: 1, borderRadius: CORNER.card, boxShadow: `0 0 22px ${palette.decoration}77` },
+  next: { ...panelSurface(palette), flex: 1, opacity: 0.22 },
 }));

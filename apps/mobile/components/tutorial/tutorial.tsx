@@ -2,7 +2,7 @@ import type { ScoredOffer } from '@tolotra/shared';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +14,7 @@ import { moveFocus } from '@/lib/device/move-focus';
 import { useBackButton } from '@/lib/device/use-back-button';
 import { COLUMN, SPACE } from '@/lib/theme/metrics';
 import { SPOTLIGHT } from '@/lib/theme/palette';
+import { stylesByScheme } from '@/lib/theme/styles-by-scheme';
 import { MAX_TEXT_SCALE } from '@/lib/theme/typography';
 import { LESSONS } from '@/lib/tutorial/timeline';
 import { useRehearsal } from '@/lib/tutorial/use-rehearsal';
@@ -21,10 +22,11 @@ import { useRehearsal } from '@/lib/tutorial/use-rehearsal';
 import { Finger } from './finger';
 import { MovingCaptions } from './moving-captions';
 import { PracticeCard } from './practice-card';
+import { StepDots } from './step-dots';
 import { StillCaptions } from './still-captions';
 
 /** With less height than this, the buttons give their room to the card. */
-const BUTTONS_FIT_DP = 470;
+const BUTTONS_FIT_DP = { moving: 460, still: 560 };
 
 /** Nothing here scrolls, so text grows only as far as leaves the card room for the hand. */
 function textCeiling(height: number): number {
@@ -42,10 +44,9 @@ interface Props {
 export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const still = useReducedMotion();
-  const { left, made, playing, pose, presence, cardX, glimpse, gesture } = useRehearsal(
-    watched,
-    still,
-  );
+  const rehearsal = useRehearsal(watched, still);
+  const { left, pose, presence, cardX, glimpse, gesture } = rehearsal;
+  const styles = useStyles();
   const [height, setHeight] = useState(0);
   const maxScale = textCeiling(height);
   const instructions = useRef<View>(null);
@@ -82,13 +83,7 @@ export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
             {still ? (
               <StillCaptions left={left} maxScale={maxScale} />
             ) : (
-              <MovingCaptions
-                left={left}
-                pose={pose}
-                pinned={left.length === 0 ? 'ready' : made}
-                held={!playing}
-                maxScale={maxScale}
-              />
+              <MovingCaptions rehearsal={rehearsal} maxScale={maxScale} />
             )}
           </View>
         </View>
@@ -106,27 +101,46 @@ export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
             </>
           )}
         </CardStage>
-        {height >= BUTTONS_FIT_DP && <DeckButtons forShow lean={cardX} disabled={['undo']} />}
+        {height >= BUTTONS_FIT_DP[still ? 'still' : 'moving'] && (
+          <DeckButtons forShow lean={cardX} disabled={['undo']} />
+        )}
         <View style={styles.closing}>
           <AppText aria-hidden variant="label" centred maxScale={maxScale} style={styles.note}>
             {t('tutorial.note')}
           </AppText>
-          <ActionButton label={t('tutorial.gotIt')} maxScale={maxScale} onPress={onDone} />
+          <View style={styles.lastRow}>
+            {!still && <StepDots rehearsal={rehearsal} />}
+            <ActionButton
+              label={t('tutorial.gotIt')}
+              maxScale={maxScale}
+              style={styles.gotIt}
+              onPress={onDone}
+            />
+          </View>
         </View>
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  dimmed: { flex: 1, backgroundColor: SPOTLIGHT.dim },
+const useStyles = stylesByScheme((palette) => ({
+  dimmed: { flex: 1, backgroundColor: palette.dimmed },
   column: { ...COLUMN, flex: 1 },
+  // The padding below leaves room for the corner of a tilted card.
   captions: {
     paddingHorizontal: SPACE.md,
-    paddingVertical: 10,
+    paddingTop: 12,
+    paddingBottom: SPACE.md,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  closing: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  closing: {
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingTop: SPACE.xs,
+    paddingBottom: SPACE.sm,
+  },
   note: { color: SPOTLIGHT.text },
-});
+  lastRow: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  gotIt: { flex: 1 },
+}));

@@ -69,7 +69,7 @@ const useStyles = stylesByScheme((palette) => ({
     borderTopColor: palette.outline,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
-  dimmed: { backgroundColor: SPOTLIGHT.dim, borderTopColor: SPOTLIGHT.faint },
+  dimmed: { backgroundColor: palette.dimmed, borderTopColor: SPOTLIGHT.faint },
   muted: { color: SPOTLIGHT.muted },
   tabs: { ...COLUMN, height: 64, flexDirection: 'row' },
   tab: { flexGrow: 1, minWidth: 60, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },

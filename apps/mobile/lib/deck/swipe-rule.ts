@@ -5,7 +5,7 @@ export const COMMIT_DP = 90;
 export const TAP_SLOP_DP = 10;
 const FLICK_DP_PER_SECOND = 700;
 const FLICK_MIN_DP = 30;
-const TILT_DEGREES_PER_DP = 0.06;
+const TILT_DEGREES_PER_DP = 0.05;
 const MAX_TILT_DEGREES = 14;
 
 /** What letting go means. A throw back toward the middle is a change of mind. */

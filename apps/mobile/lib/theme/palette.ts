@@ -20,6 +20,7 @@ const LIGHT = {
   negative: '#b91c1c',
   negativeTint: '#f8e8e8',
   scrim: 'rgba(8, 13, 24, 0.6)',
+  dimmed: '#0c1426',
 };
 
 export type Palette = typeof LIGHT;
@@ -45,6 +46,7 @@ const DARK: Palette = {
   negative: '#fca5a5',
   negativeTint: '#31303e',
   scrim: 'rgba(0, 0, 0, 0.72)',
+  dimmed: '#020409',
 };
 
 export const PALETTES = { light: LIGHT, dark: DARK };
@@ -70,7 +72,6 @@ export function usePalette(): Palette {
 
 /** The tutorial dims the page in both schemes, so its own colours are the same in both. */
 export const SPOTLIGHT = {
-  dim: '#0c1426',
   title: '#ffffff',
   text: '#c8d4e3',
   muted: '#74839b',

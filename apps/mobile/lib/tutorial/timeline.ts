@@ -9,8 +9,7 @@ export const LESSON_MS = 3000;
 /** The whole show at one instant. Lengths are in dp, from where the fingertip rests. */
 export interface Pose {
   lesson: Lesson;
-  /** How far through the lesson, from 0 to 1. */
-  progress: number;
+  /** The caption's opacity. */
   caption: number;
   handX: number;
   handY: number;
@@ -48,7 +47,7 @@ function springBack(t: number): number {
   return (1 - t) ** 3 * (Math.cos(t * 7) + (3 / 7) * Math.sin(t * 7));
 }
 
-type Movement = Omit<Pose, 'lesson' | 'progress' | 'caption'>;
+type Movement = Omit<Pose, 'lesson' | 'caption'>;
 
 function swipeAt(ms: number, direction: number): Movement {
   'worklet';
@@ -94,7 +93,6 @@ export function poseAt(lessons: readonly Lesson[], clockMs: number): Pose {
   const fadeOut = lessons.length > 1 ? span(ms, LESSON_MS - 180, LESSON_MS) : 0;
   return {
     lesson,
-    progress: ms / LESSON_MS,
     caption: lessons.length > 1 ? fadeIn - fadeOut : 1,
     ...(lesson === 'detail' ? tapAt(ms) : swipeAt(ms, directionOf(lesson))),
   };
