@@ -37,13 +37,15 @@ export function FeedScreen({ visible, teaching, onTaught, ...exits }: Props): Re
     <TabPage>
       {/* The banner takes the logo's place, so that the card does not jump under the finger. */}
       <View style={styles.header}>
-        {online ? (
-          <View role="heading" aria-level={1} aria-label={t('common.tabs.feed')}>
-            <Logo size={32} />
-          </View>
-        ) : (
-          <OfflineNotice />
-        )}
+        <View
+          role="heading"
+          aria-level={1}
+          aria-label={t('common.tabs.feed')}
+          style={!online && styles.behindBanner}
+        >
+          <Logo size={32} />
+        </View>
+        <OfflineNotice />
       </View>
       <Deck deck={deck} takesFocus={wasCovered} onOpen={setOpened} {...exits} />
     </TabPage>
@@ -57,4 +59,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
   },
+  behindBanner: { position: 'absolute', opacity: 0 },
 });

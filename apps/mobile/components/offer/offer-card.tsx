@@ -23,6 +23,7 @@ const LONG_TITLE_CHARS = 48;
 /** The height that a card needs for everything but its description, at normal text size. */
 const ROOMY_DP = 320;
 const TIGHT_DP = 285;
+const ONE_LINE_DP = 215;
 
 interface Props {
   offer: CardOffer;
@@ -60,7 +61,7 @@ export const OfferCard = memo(function OfferCard({
         <View>
           <AppText
             variant={isRoomy && offer.title.length < LONG_TITLE_CHARS ? 'subheading' : 'title'}
-            numberOfLines={isRoomy ? 3 : 2}
+            numberOfLines={isRoomy ? 3 : height < ONE_LINE_DP ? 1 : 2}
             maxScale={maxScale}
           >
             {offer.title}

@@ -15,7 +15,7 @@ const TOUCH_DP = 34;
 const ARROW_DP = 40;
 const RESTING_DEGREES = -10;
 /** Room under the fingertip for the hand when it is lifted and turned. */
-const HAND_REACH_DP = HAND_DP.height + 18;
+const HAND_REACH_DP = HAND_DP.height + 14;
 /** On a card of this height the hand has its drawn size. */
 const USUAL_CARD_DP = 360;
 
@@ -27,7 +27,7 @@ interface Props extends Show {
 
 /** The last child of the card stage, above every card. */
 export function Finger({ pose, presence, cardHeight, still }: Props): ReactNode {
-  const size = Math.max(0.82, Math.min(1.15, cardHeight / USUAL_CARD_DP));
+  const size = Math.max(0.94, Math.min(1.15, cardHeight / USUAL_CARD_DP));
   const restingY = Math.min(cardHeight * 0.64, cardHeight - HAND_REACH_DP * size);
   const tip = useAnimatedStyle(() => ({
     opacity: presence.get(),
