@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     ...StyleSheet.absoluteFill,
     ...MOVING_LAYER,
     paddingHorizontal: SPACE.md,
-    paddingTop: 12,
+    paddingTop: SPACE.sm,
     pointerEvents: 'none',
   },
   stamp: {
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: 12,
-    paddingVertical: 6,
+    paddingVertical: SPACE.xs,
     borderWidth: 3,
     borderRadius: CORNER.field,
   },

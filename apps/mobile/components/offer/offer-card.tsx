@@ -23,7 +23,7 @@ const LONG_TITLE_CHARS = 48;
 /** The height that a card needs for everything but its description, at normal text size. */
 const ROOMY_DP = 320;
 const TIGHT_DP = 285;
-const ONE_LINE_DP = 215;
+const ONE_LINE_DP = 232;
 
 interface Props {
   offer: CardOffer;

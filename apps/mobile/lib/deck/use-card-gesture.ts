@@ -6,7 +6,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { swipeOnRelease, TAP_SLOP_DP } from './swipe-rule';
 
-export const RETURN_SPRING = { damping: 18, stiffness: 220, mass: 1 };
+export const RETURN_SPRING = { damping: 23, stiffness: 220, mass: 1 };
 const SLOWEST_TAP_MS = 1500;
 
 export type CardEvent = 'touch' | 'release' | 'tap' | SwipeAction;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { swipeOnRelease } from '@/lib/deck/swipe-rule';
+import { leanToward, swipeOnRelease } from '@/lib/deck/swipe-rule';
 
 import { LESSON_MS, LESSONS, poseAt } from './timeline';
 
@@ -25,6 +25,10 @@ test.each(['like', 'pass'])(
     expect(swipeOnRelease(pressed.at(-1).cardX, 0)).toBe(lesson);
   },
 );
+
+test('springing back from a like never shows the word for a pass', () => {
+  expect(Math.max(...framesOf('like').map(({ cardX }) => leanToward('pass', cardX)))).toBe(0);
+});
 
 test('the tap leaves the card still, and opens the glimpse only after the press', () => {
   const frames = framesOf('detail');

@@ -26,7 +26,7 @@ export interface Pose {
 const SWIPE_DP = COMMIT_DP + 8;
 const WIND_UP_DP = 44;
 const ARC_DP = 9;
-const HOVER_DP = 8;
+const HOVER_DP = 6;
 
 /** From 0 before `fromMs` to 1 after `toMs`. */
 function span(ms: number, fromMs: number, toMs: number): number {
@@ -41,10 +41,10 @@ function glide(ms: number, fromMs: number, toMs: number): number {
   return t * t * t * (10 - 15 * t + 6 * t * t);
 }
 
-/** From 1 to 0, with one small overshoot. */
+/** From 1 to 0, with an overshoot too small to show the opposite word. */
 function springBack(t: number): number {
   'worklet';
-  return (1 - t) ** 3 * (Math.cos(t * 7) + (3 / 7) * Math.sin(t * 7));
+  return (1 - t) ** 4 * (Math.cos(t * 5) + (4 / 5) * Math.sin(t * 5));
 }
 
 type Movement = Omit<Pose, 'lesson' | 'caption'>;
