@@ -35,16 +35,14 @@ export function FavouriteRow({
       {(isMoving) => (
         <View style={styles.card}>
           <Touchable style={styles.body} onPress={() => isMoving() || onOpen(offer)}>
-            <View style={styles.top}>
-              {!hasLargeText && <CompanyTile offer={offer} />}
-              <View style={styles.words}>
-                <AppText variant="strong" numberOfLines={3}>
-                  {offer.title}
-                </AppText>
-                <AppText variant="support" colour="secondary" numberOfLines={2}>
-                  {[offer.company || t('offer.noCompany'), offer.city].filter(Boolean).join(' · ')}
-                </AppText>
-              </View>
+            <AppText variant="strong" numberOfLines={3} style={styles.title}>
+              {offer.title}
+            </AppText>
+            <View style={styles.employer}>
+              {!hasLargeText && <CompanyTile offer={offer} size={32} />}
+              <AppText variant="support" colour="secondary" numberOfLines={2} style={styles.words}>
+                {[offer.company || t('offer.noCompany'), offer.city].filter(Boolean).join(' · ')}
+              </AppText>
             </View>
             <View style={styles.pills}>
               <ScorePill score={offer.score} />
@@ -70,8 +68,9 @@ export function FavouriteRow({
 
 const useStyles = stylesByScheme((palette) => ({
   card: panelSurface(palette),
-  body: { gap: 12, padding: SPACE.md },
-  top: { flexDirection: 'row', gap: 12, paddingRight: TOUCH_TARGET_DP - SPACE.md },
+  body: { gap: SPACE.sm, padding: SPACE.md },
+  employer: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  title: { paddingRight: TOUCH_TARGET_DP - SPACE.md },
   words: { flex: 1 },
   pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
   remove: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },

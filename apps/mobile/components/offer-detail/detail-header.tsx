@@ -16,11 +16,14 @@ import { SPACE } from '@/lib/theme/metrics';
 import { stylesByScheme } from '@/lib/theme/styles-by-scheme';
 import { useHasLargeText } from '@/lib/theme/use-has-large-text';
 
+const LONG_TITLE_CHARS = 50;
+
 export function DetailHeader({ offer }: { offer: ScoredOffer }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const sectorNames = SECTOR_LABELS[useLanguage()];
   const { date } = useOfferDates();
+  const isCrowded = useHasLargeText() || offer.title.length > LONG_TITLE_CHARS;
   const notes = [
     offer.sector && t('detail.sector', { sector: sectorNames[offer.sector] }),
     t('detail.source', { source: offer.source.name }),
@@ -37,7 +40,7 @@ export function DetailHeader({ offer }: { offer: ScoredOffer }): ReactNode {
       <View style={styles.lines}>
         <AppText
           selectable
-          variant={useHasLargeText() ? 'title' : 'subheading'}
+          variant={isCrowded ? 'title' : 'subheading'}
           role="heading"
           aria-level={1}
         >

@@ -2,14 +2,11 @@ import { AVAILABILITIES, CONTRACT_TYPES, GOALS, SECTORS } from '@tolotra/shared'
 import { SECTOR_LABELS } from '@tolotra/shared/vocabulary/sector-labels';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { ChipGroup, ChoiceChip } from '@/components/ui/choice-chip';
-import { ChoiceTile } from '@/components/ui/choice-tile';
 import { RadioTiles } from '@/components/ui/radio-tiles';
 import { useLanguage } from '@/lib/i18n/i18n';
 import { toggled } from '@/lib/profile/profile-draft';
-import { SPACE } from '@/lib/theme/metrics';
 
 import type { AnswerProps } from './answer-props';
 
@@ -54,9 +51,9 @@ export function SectorsAnswer({ label, draft, change }: AnswerProps): ReactNode 
 export function ContractsAnswer({ label, draft, change }: AnswerProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View role="group" aria-label={label} style={{ gap: SPACE.sm }}>
+    <ChipGroup aria-label={label}>
       {CONTRACT_TYPES.map((contract) => (
-        <ChoiceTile
+        <ChoiceChip
           key={contract}
           role="checkbox"
           label={t(`profile.contracts.${contract}`)}
@@ -64,7 +61,7 @@ export function ContractsAnswer({ label, draft, change }: AnswerProps): ReactNod
           onPress={() => change({ contractTypes: toggled(draft.contractTypes, contract) })}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
 

@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { ActionButton } from '@/components/ui/action-button';
 import { AppText } from '@/components/ui/app-text';
 import { ChipGroup, ChoiceChip } from '@/components/ui/choice-chip';
 import { ChoiceTile } from '@/components/ui/choice-tile';
@@ -12,7 +11,7 @@ import { SPACE } from '@/lib/theme/metrics';
 
 import type { AnswerProps } from './answer-props';
 
-const SHORT_LIST_CITIES = 8;
+const SHORT_LIST_CITIES = 5;
 
 export function CityAnswer({ label, draft, change, typing }: AnswerProps): ReactNode {
   const { t } = useTranslation();
@@ -54,15 +53,14 @@ export function CityAnswer({ label, draft, change, typing }: AnswerProps): React
               onPress={() => choose(city)}
             />
           ))}
+          {listed.length < found.length && (
+            <ChoiceChip
+              icon="chevron-down"
+              label={t('profile.moreCities')}
+              onPress={() => setShowsAll(true)}
+            />
+          )}
         </ChipGroup>
-      )}
-      {listed.length < found.length && (
-        <ActionButton
-          kind="link"
-          icon="chevron-down"
-          label={t('profile.moreCities')}
-          onPress={() => setShowsAll(true)}
-        />
       )}
       <ChoiceTile
         role="checkbox"

@@ -1,4 +1,4 @@
-import { MAX_PROFILE_SECTORS, MAX_PROFILE_SKILLS, MAX_SKILL_CHARS } from '@tolotra/shared';
+import { MAX_PROFILE_SECTORS, MAX_PROFILE_SKILLS } from '@tolotra/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -29,7 +29,6 @@ const ANSWERS = {
 const LIMITS = {
   maxSectors: MAX_PROFILE_SECTORS,
   maxSkills: MAX_PROFILE_SKILLS,
-  maxLetters: MAX_SKILL_CHARS,
 };
 
 interface Props {
@@ -53,7 +52,7 @@ export function CriteriaForm({
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const { draft, change, failed, faultOf, sectorRefused } = editor;
+  const { draft, change, failed, isMissing, sectorRefused } = editor;
   const { scroll, content, place, typingIn, keepTypingInView } = useQuestionScroll(failed);
   const counts = { ...LIMITS, sectors: draft.sectors.length, skills: draft.skills.length };
   const asks = wording === 'ask';
@@ -65,7 +64,7 @@ export function CriteriaForm({
           {questions.map((question) => {
             const Answer = ANSWERS[question];
             const label = t(`profile.questions.${question}.name`);
-            const fault = faultOf(question);
+            const error = isMissing(question) ? t(`profile.faults.${question}`) : undefined;
             return (
               <View key={question} style={styles.question} ref={place(question)}>
                 <View style={styles.words}>
@@ -80,7 +79,7 @@ export function CriteriaForm({
                   <AppText variant="support" colour="secondary">
                     {t(`profile.questions.${question}.hint`, counts)}
                   </AppText>
-                  <FieldError message={fault && t(`profile.faults.${fault}`, LIMITS)} />
+                  <FieldError message={error} />
                 </View>
                 <Answer label={label} draft={draft} change={change} typing={typingIn(question)} />
               </View>

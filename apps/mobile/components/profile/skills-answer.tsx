@@ -1,4 +1,4 @@
-import { MAX_PROFILE_SKILLS } from '@tolotra/shared';
+import { MAX_PROFILE_SKILLS, MAX_SKILL_CHARS } from '@tolotra/shared';
 import { suggestSkills } from '@tolotra/shared/vocabulary/skills';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,19 +6,30 @@ import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/app-text';
 import { ChipGroup, ChoiceChip } from '@/components/ui/choice-chip';
+import { FieldError } from '@/components/ui/field-error';
 import { IconButton } from '@/components/ui/icon-button';
 import { LabelledInput } from '@/components/ui/labelled-input';
-import { addTypedSkills, toggled, typeSkills } from '@/lib/profile/profile-draft';
+import {
+  addTypedSkills,
+  findTypedSkillFault,
+  toggled,
+  typeSkills,
+} from '@/lib/profile/profile-draft';
 import { SPACE } from '@/lib/theme/metrics';
 import { stylesByScheme } from '@/lib/theme/styles-by-scheme';
 
 import type { AnswerProps } from './answer-props';
+
+/** Few enough that the tags beneath stay in sight. */
+const SUGGESTIONS_WHILE_TYPING = 4;
+const LIMITS = { maxSkills: MAX_PROFILE_SKILLS, maxLetters: MAX_SKILL_CHARS };
 
 export function SkillsAnswer({ label, draft, change, typing }: AnswerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { skills, typedSkill, sectors } = draft;
   const isTyping = typedSkill.trim() !== '';
+  const fault = findTypedSkillFault(draft);
   const addTyped = (): void => change(addTypedSkills(draft));
   const suggested =
     skills.length < MAX_PROFILE_SKILLS ? suggestSkills(typedSkill, sectors, skills) : [];
@@ -29,7 +40,7 @@ export function SkillsAnswer({ label, draft, change, typing }: AnswerProps): Rea
         {t('profile.suggestions')}
       </AppText>
       <ChipGroup aria-label={t('profile.suggestions')}>
-        {suggested.map((skill) => (
+        {suggested.slice(0, isTyping ? SUGGESTIONS_WHILE_TYPING : undefined).map((skill) => (
           <ChoiceChip
             key={skill}
             icon="add"
@@ -48,6 +59,7 @@ export function SkillsAnswer({ label, draft, change, typing }: AnswerProps): Rea
           label={t('profile.skillBox')}
           placeholder={t('profile.skillExample')}
           value={typedSkill}
+          invalid={fault !== undefined}
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"
@@ -68,6 +80,7 @@ export function SkillsAnswer({ label, draft, change, typing }: AnswerProps): Rea
           onPress={addTyped}
         />
       </View>
+      <FieldError message={fault && t(`profile.faults.${fault}`, LIMITS)} />
       {/* Under the tags, the keyboard would hide what fits the letters typed. */}
       {isTyping && suggestions}
       {skills.length > 0 && (

@@ -24,12 +24,14 @@ export function ChoiceChip({
 }: Props): ReactNode {
   const styles = useStyles();
   // An idle chip has a mark too, so that choosing it does not move its neighbours.
-  const mark = icon ?? (chosen ? 'checkmark-circle' : 'ellipse-outline');
+  const box = chosen ? 'checkbox' : 'square-outline';
+  const disc = chosen ? 'checkmark-circle' : 'ellipse-outline';
+  const mark = icon ?? (role === 'checkbox' ? box : disc);
   return (
     <Touchable
       role={role}
       aria-checked={role === 'button' ? undefined : chosen}
-      style={[styles.chip, chosen && styles.chosen]}
+      style={[styles.chip, role !== 'button' && styles.filling, chosen && styles.chosen]}
       {...touchable}
     >
       <AppText variant="label" colour="title" style={styles.label}>
@@ -61,5 +63,6 @@ const useStyles = stylesByScheme((palette) => ({
     borderRadius: CORNER.sheet,
   },
   chosen: { backgroundColor: palette.actionTint, borderColor: palette.action },
+  filling: { flexGrow: 1, justifyContent: 'space-between' },
   label: { flexShrink: 1 },
 }));

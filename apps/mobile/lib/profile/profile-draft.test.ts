@@ -1,7 +1,13 @@
 import { profileCriteriaSchema } from '@tolotra/shared/schemas/profile';
 import fc from 'fast-check';
 
-import { addTypedSkills, EMPTY_DRAFT, findFault, toCriteria, typeSkills } from './profile-draft';
+import {
+  addTypedSkills,
+  EMPTY_DRAFT,
+  findTypedSkillFault,
+  toCriteria,
+  typeSkills,
+} from './profile-draft';
 
 const ANSWERED = {
   ...EMPTY_DRAFT,
@@ -32,7 +38,7 @@ test('skills past the twentieth stay in the box, and hold up the save', () => {
   const draft = typeSkills({ ...ANSWERED, skills: numbered(19) }, 'word, sage, excel');
   expect(draft.skills).toHaveLength(20);
   expect(draft.typedSkill).toBe('sage, excel');
-  expect(findFault(draft, 'skills')).toBe('tooManySkills');
+  expect(findTypedSkillFault(draft)).toBe('tooManySkills');
   expect(toCriteria(draft)).toBeNull();
 });
 
@@ -40,7 +46,7 @@ test('a skill that is too long stays in the box, and the others are added', () =
   const long = 'x'.repeat(61);
   const draft = addTypedSkills({ ...ANSWERED, typedSkill: `${long}, word` });
   expect(draft).toMatchObject({ skills: ['word'], typedSkill: long });
-  expect(findFault(draft, 'skills')).toBe('skillTooLong');
+  expect(findTypedSkillFault(draft)).toBe('skillTooLong');
 });
 
 test('the server takes unchanged every profile that the form lets through', () => {

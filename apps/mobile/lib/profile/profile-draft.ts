@@ -33,9 +33,6 @@ export const WIZARD_STEPS = [
 export const ALL_QUESTIONS = WIZARD_STEPS.flat();
 export type Question = (typeof ALL_QUESTIONS)[number];
 
-/** A question's own name means that it has no answer. */
-export type AnswerFault = Question | 'skillTooLong' | 'tooManySkills';
-
 const SKILL_SEPARATOR = /[,;\n]/;
 const CONTROL_CHARACTERS = /\p{Cc}/gu;
 
@@ -63,15 +60,17 @@ export function typeSkills(draft: ProfileDraft, text: string): ProfileDraft {
 }
 
 /** Why the typed skills cannot all become tags, if they cannot. */
-export function findTypedSkillFault(draft: ProfileDraft): AnswerFault | undefined {
+export function findTypedSkillFault(
+  draft: ProfileDraft,
+): 'skillTooLong' | 'tooManySkills' | undefined {
   const { skills, typedSkill } = addTypedSkills(draft);
   if (typedSkill === '') return undefined;
   return skills.length < MAX_PROFILE_SKILLS ? 'skillTooLong' : 'tooManySkills';
 }
 
-export function findFault(draft: ProfileDraft, question: Question): AnswerFault | undefined {
-  const typedFault = question === 'skills' ? findTypedSkillFault(draft) : undefined;
-  return typedFault ?? (addTypedSkills(draft)[question]?.length ? undefined : question);
+export function isAnswered(draft: ProfileDraft, question: Question): boolean {
+  if (question === 'skills' && findTypedSkillFault(draft)) return false;
+  return Boolean(addTypedSkills(draft)[question]?.length);
 }
 
 /** The profile to save, or null while an answer is missing or wrong. */
@@ -79,7 +78,7 @@ export function toCriteria(draft: ProfileDraft): ProfileCriteria | null {
   const { goal, sectors, skills, city, remoteOk, contractTypes, availability } =
     addTypedSkills(draft);
   if (!goal || !city || !availability) return null;
-  if (ALL_QUESTIONS.some((question) => findFault(draft, question))) return null;
+  if (!ALL_QUESTIONS.every((question) => isAnswered(draft, question))) return null;
   return { goal, sectors, skills, city, remoteOk, contractTypes, availability };
 }
 

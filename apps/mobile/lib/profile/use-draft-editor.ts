@@ -1,14 +1,7 @@
 import { MAX_PROFILE_SECTORS } from '@tolotra/shared';
 import { useState } from 'react';
 
-import {
-  addTypedSkills,
-  findFault,
-  findTypedSkillFault,
-  type AnswerFault,
-  type ProfileDraft,
-  type Question,
-} from './profile-draft';
+import { addTypedSkills, isAnswered, type ProfileDraft, type Question } from './profile-draft';
 
 export interface DraftEditor {
   draft: ProfileDraft;
@@ -17,7 +10,7 @@ export interface DraftEditor {
   check: (questions: readonly Question[]) => boolean;
   /** The questions that failed the last check. A new list each time. */
   failed: readonly Question[];
-  faultOf: (question: Question) => AnswerFault | undefined;
+  isMissing: (question: Question) => boolean;
   /** The last change was refused, for one sector too many. */
   sectorRefused: boolean;
 }
@@ -41,15 +34,12 @@ export function useDraftEditor(
       if (!refused) setDraft(changed);
     },
     check(questions) {
-      const faulty = questions.filter((question) => findFault(draft, question));
+      const faulty = questions.filter((question) => !isAnswered(draft, question));
       setDraft(addTypedSkills(draft));
       setSectorRefused(false);
       setFailed(faulty);
       return faulty.length === 0;
     },
-    faultOf(question) {
-      if (failed.includes(question)) return findFault(draft, question);
-      return question === 'skills' ? findTypedSkillFault(draft) : undefined;
-    },
+    isMissing: (question) => failed.includes(question) && !addTypedSkills(draft)[question]?.length,
   };
 }
