@@ -26,7 +26,12 @@ export function OfferFacts({ offer, maxScale }: Props): ReactNode {
       {facts.map(([icon, label]) => (
         <View key={icon} style={styles.fact}>
           <Icon name={icon} size={16} colour="secondary" />
-          <AppText variant="label" numberOfLines={1} maxScale={maxScale} style={styles.label}>
+          <AppText
+            variant="label"
+            numberOfLines={maxScale === undefined ? undefined : 1}
+            maxScale={maxScale}
+            style={styles.label}
+          >
             {label}
           </AppText>
         </View>

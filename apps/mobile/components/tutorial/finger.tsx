@@ -15,7 +15,7 @@ const TOUCH_DP = 34;
 const ARROW_DP = 40;
 const RESTING_DEGREES = -10;
 /** Room under the fingertip for the hand when it is lifted and turned. */
-const HAND_REACH_DP = HAND_DP.height + 23;
+const HAND_REACH_DP = HAND_DP.height + 9;
 /** On a card of this height the hand has its drawn size. */
 const USUAL_CARD_DP = 360;
 

@@ -77,7 +77,7 @@ export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
           aria-level={1}
           aria-label={spoken}
           tabIndex={-1}
-          style={styles.captions}
+          style={[styles.captions, still && styles.upright]}
         >
           <View aria-hidden>
             {still ? (
@@ -134,6 +134,7 @@ const useStyles = stylesByScheme((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  upright: { paddingTop: SPACE.sm, paddingBottom: SPACE.sm },
   closing: {
     gap: SPACE.sm,
     paddingHorizontal: SPACE.md,

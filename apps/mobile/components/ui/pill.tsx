@@ -13,6 +13,7 @@ interface Props extends ViewProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  /** For a frame that cannot grow, where the label also stays on one line. */
   maxScale?: number;
 }
 
@@ -33,7 +34,7 @@ export function Pill({
       <AppText
         variant="label"
         colour={colour}
-        numberOfLines={1}
+        numberOfLines={maxScale === undefined ? undefined : 1}
         maxScale={maxScale}
         style={styles.label}
       >
@@ -51,7 +52,7 @@ const useStyles = stylesByScheme((palette) => ({
     gap: SPACE.xs,
     paddingHorizontal: 10,
     paddingVertical: 5,
-    borderRadius: CORNER.pill,
+    borderRadius: CORNER.card,
   },
   label: { flexShrink: 1 },
   neutral: { backgroundColor: palette.recessed },

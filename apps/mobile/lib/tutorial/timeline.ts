@@ -25,7 +25,7 @@ export interface Pose {
 // A swipe goes a little past the point where a real one commits.
 const SWIPE_DP = COMMIT_DP + 8;
 const WIND_UP_DP = 44;
-const ARC_DP = 9;
+const ARC_DP = 11;
 const HOVER_DP = 6;
 
 /** From 0 before `fromMs` to 1 after `toMs`. */
@@ -58,7 +58,7 @@ function swipeAt(ms: number, direction: number): Movement {
   const reach = -WIND_UP_DP * glide(ms, 0, 520) + SWIPE_DP * drag + 8 * letGo;
   return {
     handX: direction * reach * home,
-    handY: HOVER_DP * lift - ARC_DP * Math.sin(Math.PI * drag),
+    handY: -HOVER_DP * lift - ARC_DP * Math.sin(Math.PI * drag),
     // The wrist stays behind, so the hand leans the way that it travels.
     handDegrees: direction * reach * home * 0.2,
     lift,
@@ -75,7 +75,7 @@ function tapAt(ms: number): Movement {
   const aside = glide(ms, 1100, 1650) - glide(ms, 2400, LESSON_MS);
   return {
     handX: 52 * aside,
-    handY: HOVER_DP * (lift + raise * 0.6),
+    handY: -HOVER_DP * (lift + raise * 0.6),
     handDegrees: 6 * aside - 3 * raise,
     lift: lift + raise * 0.6,
     ripple: ms < 630 ? 1 : span(ms, 630, 1230),
