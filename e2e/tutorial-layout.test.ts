@@ -63,7 +63,7 @@ test.each(CASES)(
     for (const size of [...SIZES, WITH_INSETS]) {
       await app.page.setViewportSize(size);
       // The page reports its new layout through a timer, which the held clock must let run.
-      await expect.poll(() => advance(0).then(() => faultsAt(app, size, true))).toEqual([]);
+      await expect.poll(() => advance(2).then(() => faultsAt(app, size, true))).toEqual([]);
       // The extremes of each lesson: wound up, fully out, and lifted at the end.
       for (const [stepMs, atRest] of [1, 2, 3].flatMap(() => [
         [480, true],
