@@ -1,7 +1,7 @@
 import type { FavouriteOffer } from '@tolotra/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { FavouritesList } from '@/components/favourites/favourites-list';
 import { OfferDetail } from '@/components/offer-detail/offer-detail';
@@ -66,6 +66,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   // A browser's Tab key would still reach what is only covered, and `display: none` would make the
   // list forget its rows' heights.
-  covered: Platform.OS === 'web' ? ({ visibility: 'hidden' } as ViewStyle) : {},
+  covered: Platform.OS === 'web' ? { visibility: 'hidden' } : {},
   undo: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });
