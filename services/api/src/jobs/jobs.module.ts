@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { JobRunner } from './job-runner.service.ts';
 
-@Module({})
+@Module({ providers: [JobRunner], exports: [JobRunner] })
 export class BackgroundJobsModule {}
