@@ -1,5 +1,5 @@
 // Runs the local server on the LAN, and Expo's dev server with the app pointed at it.
-import { spawn } from 'node:child_process';
+import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
@@ -21,7 +21,7 @@ const server = spawn(process.execPath, [TOLOTRA, 'serve', '--local', '--samples'
   stdio: ['ignore', 'pipe', 'inherit'],
 });
 server.stdout.pipe(process.stdout);
-const children = [server];
+const children: ChildProcess[] = [server];
 const stopAll = (): void => children.forEach((child) => child.kill());
 process.on('SIGINT', stopAll).on('SIGTERM', stopAll);
 
