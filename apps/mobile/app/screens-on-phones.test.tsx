@@ -12,7 +12,7 @@ import { beginSession } from '@/lib/auth/session';
 import { openUserData, UserDataContext } from '@/lib/offers/user-data';
 import { pushGateway } from '@/lib/push/push-gateway';
 
-import { SettingsScreen } from './settings-screen';
+import { SettingsTab } from './settings-tab';
 import { Tabs } from './tabs';
 import { WizardScreen } from './wizard-screen';
 
@@ -158,7 +158,7 @@ describe('Settings', () => {
 
   function showSettings(mode) {
     server.on('GET /notification-settings', reply(200, { ...DEFAULT_NOTIFICATION_CHOICES, mode }));
-    return show(<SettingsScreen onReplayTutorial={jest.fn()} />);
+    return show(<SettingsTab onReplayTutorial={jest.fn()} />);
   }
 
   test('choosing a mode sends the token with the platform, and the phone’s time zone', async () => {

@@ -14,10 +14,10 @@ import { useOfferActions } from '@/lib/offers/use-offer-actions';
 import { usePush } from '@/lib/push/use-push';
 import { usePalette } from '@/lib/theme/palette';
 
-import { FavouritesScreen } from './favourites-screen';
-import { FeedScreen } from './feed-screen';
-import { ProfileScreen } from './profile-screen';
-import { SettingsScreen } from './settings-screen';
+import { FavouritesTab } from './favourites-tab';
+import { FeedTab } from './feed-tab';
+import { ProfileTab } from './profile-tab';
+import { SettingsTab } from './settings-tab';
 
 type TabRoutes = Record<TabName, undefined>;
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -51,7 +51,7 @@ export function Tabs(): ReactNode {
 
   const scenes: Record<TabName, (visible: boolean) => ReactNode> = {
     feed: (visible) => (
-      <FeedScreen
+      <FeedTab
         key={feedKey}
         visible={visible}
         teaching={teaching}
@@ -63,10 +63,10 @@ export function Tabs(): ReactNode {
         onSeeFavourites={() => navigation.navigate('favourites')}
       />
     ),
-    favourites: (visible) => <FavouritesScreen visible={visible} />,
-    profile: () => <ProfileScreen onSaved={showDeck} />,
+    favourites: (visible) => <FavouritesTab visible={visible} />,
+    profile: () => <ProfileTab onSaved={showDeck} />,
     settings: () => (
-      <SettingsScreen
+      <SettingsTab
         onReplayTutorial={() => {
           setReplaying(true);
           showDeck();

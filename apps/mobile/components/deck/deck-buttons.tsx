@@ -78,11 +78,10 @@ export function DeckButtons({
         <RoundButton
           key={name}
           testID={`deck-${name}`}
-          labelShown={!forShow}
+          face={{ ...look, labelShown: !forShow }}
           disabled={disabled.includes(name)}
           tabIndex={forShow || disabled.includes(name) ? -1 : 0}
           onPress={() => onPress?.(name)}
-          {...look}
         />
       ))}
     </View>

@@ -75,7 +75,8 @@ export function Deck({ deck, takesFocus, onOpen, ...exits }: Props): ReactNode {
   }
 
   const stack = [
-    behind && { offer: behind, place: 'behind' as const },
+    // Drawing a new card is the slowest step, so it waits until the last one has left.
+    behind && !leaving && { offer: behind, place: 'behind' as const },
     top && { offer: top, place: 'top' as const },
     leaving && { offer: leaving.offer, place: leaving.action },
   ].filter((card) => !!card);

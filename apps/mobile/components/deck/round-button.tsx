@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
 
@@ -12,7 +12,7 @@ import { usePalette, type ColourRole } from '@/lib/theme/palette';
 
 export const LARGE_BUTTON_DP = 56;
 
-interface Props extends Omit<TouchableProps, 'children'> {
+interface FaceProps {
   label: string;
   labelShown: boolean;
   icon: IconName;
@@ -22,22 +22,22 @@ interface Props extends Omit<TouchableProps, 'children'> {
   lit?: DerivedValue<number>;
 }
 
-export function RoundButton({
+/** Memoised, since the row is drawn again several times in each swipe. */
+const Face = memo(function Face({
   label,
   labelShown,
   icon,
   colour,
   size,
   lit,
-  ...touchable
-}: Props): ReactNode {
+}: FaceProps): ReactNode {
   const palette = usePalette();
   const glow = useAnimatedStyle(() => ({
     opacity: Math.min(1, (lit?.get() ?? 0) * 1.5),
     transform: [{ scale: 1 + (lit?.get() ?? 0) * 0.14 }],
   }));
   return (
-    <Touchable aria-label={label} style={styles.button} {...touchable}>
+    <>
       <View style={styles.slot}>
         <View style={[panelSurface(palette), styles.disc, { width: size, height: size }]}>
           <Icon name={icon} size={size / 2} colour={colour} />
@@ -60,6 +60,17 @@ export function RoundButton({
           {label}
         </AppText>
       )}
+    </>
+  );
+});
+
+export function RoundButton({
+  face,
+  ...touchable
+}: TouchableProps & { face: FaceProps }): ReactNode {
+  return (
+    <Touchable aria-label={face.label} style={styles.button} {...touchable}>
+      <Face {...face} />
     </Touchable>
   );
 }

@@ -21,7 +21,7 @@ interface Props extends DeckExits {
   onTaught: () => void;
 }
 
-export function FeedScreen({ visible, teaching, onTaught, ...exits }: Props): ReactNode {
+export function FeedTab({ visible, teaching, onTaught, ...exits }: Props): ReactNode {
   const { t } = useTranslation();
   const watched = useForeground() && visible;
   const online = useConnection((connection) => connection.online);

@@ -12,7 +12,7 @@ import { useFavourites } from '@/lib/offers/use-favourites';
 import { useOfferActions } from '@/lib/offers/use-offer-actions';
 import { SPACE } from '@/lib/theme/metrics';
 
-export function FavouritesScreen({ visible }: { visible: boolean }): ReactNode {
+export function FavouritesTab({ visible }: { visible: boolean }): ReactNode {
   const { t } = useTranslation();
   const favourites = useFavourites(visible);
   const { saveFavourite, removeFavourite } = useOfferActions();

@@ -21,7 +21,7 @@ interface Props {
   onSaved: () => void;
 }
 
-export function ProfileScreen({ onSaved }: Props): ReactNode {
+export function ProfileTab({ onSaved }: Props): ReactNode {
   const { t } = useTranslation();
   const { data, error, refetch } = useSavedProfile({ recheck: true });
   return (

@@ -14,7 +14,7 @@ import { useLanguage } from '@/lib/i18n/i18n';
 import { LANGUAGE_NAMES } from '@/lib/i18n/translations';
 import { SPACE } from '@/lib/theme/metrics';
 
-export function SettingsScreen({ onReplayTutorial }: { onReplayTutorial: () => void }): ReactNode {
+export function SettingsTab({ onReplayTutorial }: { onReplayTutorial: () => void }): ReactNode {
   const { t } = useTranslation();
   const chosen = useLanguage();
   return (
