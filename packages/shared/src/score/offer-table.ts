@@ -16,8 +16,13 @@ export function distinctSkillKeys(skills: readonly string[]): string[] {
   return [...keys];
 }
 
+/** One of 30 bits, shared by many skills: masks with no bit in common have no skill in common. */
+export function skillBit(skillCode: number): number {
+  return 1 << (skillCode % 30);
+}
+
 class Codebook {
-  private readonly codes = new Map<string, number>();
+  private readonly codes = new Map<string | null, number>();
 
   encode(term: string | null): number {
     if (term === null) return MISSING;
@@ -26,13 +31,15 @@ class Codebook {
     return code;
   }
 
+  /** The codes of those `terms` that have one. */
+  codesOf(terms: readonly (string | null)[]): number[] {
+    return terms.map((term) => this.codes.get(term) ?? MISSING).filter((code) => code !== MISSING);
+  }
+
   /** For each code, how many times its term is among `terms`. */
   tally(terms: readonly (string | null)[]): Uint8Array {
     const counts = new Uint8Array(this.codes.size + 1);
-    for (const term of terms) {
-      const code = term === null ? undefined : this.codes.get(term);
-      if (code !== undefined) counts[code]! += 1;
-    }
+    for (const code of this.codesOf(terms)) counts[code]! += 1;
     return counts;
   }
 }
@@ -52,6 +59,7 @@ export class OfferTable {
   /** Every row's skills, end to end: row `n` has those from `skillBounds[n]` to `skillBounds[n + 1]`. */
   readonly skills: number[] = [];
   readonly skillBounds: number[] = [0];
+  readonly skillMasks: number[] = [];
 
   private readonly rowsById = new Map<string, number>();
 
@@ -66,9 +74,13 @@ export class OfferTable {
     this.cities.push(this.cityCodes.encode(offer.city));
     this.remotes.push(Number(offer.remote));
     this.contracts.push(this.contractCodes.encode(offer.contractType));
+    let skillMask = 0;
     for (const key of distinctSkillKeys(offer.skills)) {
-      this.skills.push(this.skillCodes.encode(key));
+      const code = this.skillCodes.encode(key);
+      this.skills.push(code);
+      skillMask |= skillBit(code);
     }
+    this.skillMasks.push(skillMask);
     this.skillBounds.push(this.skills.length);
   }
 

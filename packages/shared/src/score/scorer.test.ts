@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { OfferTable } from './offer-table.ts';
 import { Scorer } from './scorer.ts';
@@ -93,4 +94,24 @@ describe('the score', () => {
       likes: 0,
     });
   });
+});
+
+it('never puts the ceiling of an offer under its score', () => {
+  const skills = fc.array(fc.nat(40).map(String), { maxLength: 5 });
+  const offer = fc.record({
+    sector: fc.constantFrom('finance', 'it', null),
+    city: fc.constantFrom('Antananarivo', 'Toliara', null),
+    remote: fc.boolean(),
+    contractType: fc.constantFrom('cdd', 'cdi', null),
+    skills,
+  });
+  const changes = fc.record({ skills, remoteOk: fc.boolean() });
+  const offers = fc.array(offer, { maxLength: 40, size: 'max' });
+  const property = fc.property(offers, changes, fc.nat(12), (traits, criteria, likeCount) => {
+    const rows = traits.map((trait, row) => ({ ...trait, id: String(row) }));
+    const taste = tasteOf({ ...CRITERIA, ...criteria }, rows.slice(0, likeCount));
+    const scorer = new Scorer(new OfferTable(rows), taste);
+    return rows.every((_, row) => scorer.ceiling(row) >= scorer.score(row));
+  });
+  fc.assert(property, { seed: 1, numRuns: 300 });
 });

@@ -64,15 +64,16 @@ export class Catalogue {
   ): RankedOffer[] {
     const { endsAtMs, postedAtMs } = this;
     const scorer = new Scorer(this.table, taste);
-    const ceiling = after?.score ?? Infinity;
+    const topScore = after?.score ?? Infinity;
     const best: RankedOffer[] = [];
     let floorScore = MIN_FEED_SCORE;
     let floorPostedAtMs = -Infinity;
 
     // Later rows tend to be newer, and newer offers win ties, so the floor rises soonest this way.
     for (let row = endsAtMs.length - 1; row >= 0; row -= 1) {
+      if (scorer.ceiling(row) < floorScore) continue;
       const score = scorer.score(row);
-      if (score < floorScore || score > ceiling || endsAtMs[row]! <= nowMs) continue;
+      if (score < floorScore || score > topScore || endsAtMs[row]! <= nowMs) continue;
       if (score === floorScore && postedAtMs[row]! < floorPostedAtMs) continue;
       if (excluded.has(this.table.ids[row]!)) continue;
       const offer = this.ranked(row, score);
@@ -105,6 +106,7 @@ export class Catalogue {
     const floorScore = Math.max(minScore, MIN_FEED_SCORE);
     const matches: RankedOffer[] = [];
     for (const row of rows) {
+      if (scorer.ceiling(row) < floorScore) continue;
       const score = scorer.score(row);
       if (
         score >= floorScore &&
