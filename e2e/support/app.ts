@@ -2,6 +2,7 @@ import { expect, onTestFinished } from 'vitest';
 import { sharedChromium } from './chromium.ts';
 import { axeViolations, saveScreenshot } from './inspect.ts';
 import { controlNetwork } from './network.ts';
+import { storageStateOf } from './saved-state.ts';
 import type { Server } from './server.ts';
 import { touchScreen } from './touch.ts';
 import { createUser, type User, type UserOptions } from './users.ts';
@@ -33,10 +34,6 @@ export type SignedInApp = Awaited<ReturnType<typeof openSignedIn>>;
 /** Opens the app on a fresh phone, until the test ends. An uncaught error fails the test. */
 export async function openApp(server: Server, options: PhoneOptions = {}) {
   const { size = USUAL_PHONE, colorScheme, locale = 'en-GB', textScale = 1, saved = {} } = options;
-  const localStorage = Object.entries(saved).map(([key, value]) => ({
-    name: `tolotra.${key}`,
-    value: JSON.stringify({ version: 1, value }),
-  }));
   const browser = await sharedChromium();
   const context = await browser.newContext({
     viewport: size,
@@ -45,7 +42,7 @@ export async function openApp(server: Server, options: PhoneOptions = {}) {
     colorScheme,
     locale,
     reducedMotion: options.reducedMotion ? 'reduce' : 'no-preference',
-    storageState: { cookies: [], origins: [{ origin: server.url, localStorage }] },
+    storageState: storageStateOf(server.url, saved),
   });
   context.setDefaultTimeout(ACTION_LIMIT_MS);
   const pageErrors: string[] = [];

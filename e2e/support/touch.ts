@@ -4,6 +4,8 @@ import type { CDPSession, Locator } from 'playwright-core';
 const MOVES = 12;
 const FRAME_MS = 16;
 
+type Target = Pick<Locator, 'boundingBox'>;
+
 interface Shift {
   dx?: number;
   dy?: number;
@@ -15,7 +17,7 @@ interface Shift {
 /** Real touch events, as the browser's own input. */
 export function touchScreen(cdp: CDPSession) {
   /** Puts a finger on the middle of `target`. Its moves are measured from there. */
-  async function press(target: Locator) {
+  async function press(target: Target) {
     const box = await target.boundingBox();
     if (!box) throw new Error('There is nothing visible to touch.');
     const start = { x: box.x + box.width / 2, y: box.y + box.height / 2 };
@@ -36,7 +38,7 @@ export function touchScreen(cdp: CDPSession) {
     };
   }
 
-  async function drag(target: Locator, shift: Shift): Promise<void> {
+  async function drag(target: Target, shift: Shift): Promise<void> {
     const finger = await press(target);
     await finger.moveTo(shift);
     await finger.release();

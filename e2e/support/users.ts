@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import type { Language, ProfileCriteria, VerifiedSignIn } from '@tolotra/shared';
 import { apiClient, bearer, type Reply } from '../../services/api/test/api-client.ts';
+import { savedAfterSignIn } from './saved-state.ts';
 import type { Server } from './server.ts';
 
 export const DEFAULT_PROFILE: ProfileCriteria = {
@@ -48,12 +48,6 @@ export async function createUser(server: Server, options: UserOptions = {}) {
   if (profile) await bodyOf(api.put('/profile', { ...DEFAULT_PROFILE, ...profile }));
 
   const account = { ...signIn.account, language, tutorialDone };
-  const grant = { accessToken, refreshToken, signInId: randomUUID(), userId: account.id };
-  /** What the app would have stored after this sign-in. */
-  const saved = {
-    language,
-    account: { account, hasProfile: profile !== null, unsent: {} },
-    credentials: { grant, unsentSignOuts: [] },
-  };
+  const saved = savedAfterSignIn({ ...signIn, account }, profile !== null);
   return { id: account.id, phone, refreshToken, api, saved };
 }
