@@ -9,6 +9,9 @@ import { Waiting } from '@/components/ui/waiting';
 import { useConnection } from '@/lib/api/connection';
 import type { DeckState } from '@/lib/deck/use-deck';
 
+/** Under this height, the help would push a button out of sight. */
+const HELP_FITS_DP = 400;
+
 export interface DeckExits {
   onWiden: () => void;
   onSeeFavourites: () => void;
@@ -16,11 +19,18 @@ export interface DeckExits {
 
 interface Props extends DeckExits {
   state: Exclude<DeckState, 'cards'>;
+  height: number;
   onRetry: () => void;
 }
 
 /** Why there is no card, and what to do about it. */
-export function DeckPlaceholder({ state, onRetry, onWiden, onSeeFavourites }: Props): ReactNode {
+export function DeckPlaceholder({
+  state,
+  height,
+  onRetry,
+  onWiden,
+  onSeeFavourites,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const online = useConnection((connection) => connection.online);
   const favourites = (
@@ -56,7 +66,11 @@ export function DeckPlaceholder({ state, onRetry, onWiden, onSeeFavourites }: Pr
         </EmptyPanel>
       )}
       {state === 'empty' && (
-        <EmptyPanel icon="checkmark-done" heading={t('deck.empty')} help={t('deck.emptyHelp')}>
+        <EmptyPanel
+          icon="checkmark-done"
+          heading={t('deck.empty')}
+          help={height < HELP_FITS_DP ? undefined : t('deck.emptyHelp')}
+        >
           <ActionButton label={t('deck.widen')} onPress={onWiden} />
           {favourites}
         </EmptyPanel>

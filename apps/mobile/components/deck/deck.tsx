@@ -87,7 +87,7 @@ export function Deck({ deck, takesFocus, onOpen, ...exits }: Props): ReactNode {
         {(height) => (
           <>
             {deck.state !== 'cards' && (
-              <DeckPlaceholder state={deck.state} onRetry={deck.retry} {...exits} />
+              <DeckPlaceholder state={deck.state} height={height} onRetry={deck.retry} {...exits} />
             )}
             {stack.map((card) => (
               <DeckCard

@@ -25,9 +25,7 @@ function afterAbsence(feed: HeldFeed): HeldFeed {
   const isOld = Math.abs(Date.now() - feed.renewedAtMs) > RENEW_AFTER_MS;
   return {
     ...feed,
-    cards: isOld
-      ? feed.cards.filter((card) => withCurrentStatus(card).status === 'active')
-      : feed.cards,
+    cards: feed.cards.filter((card) => withCurrentStatus(card).status === 'active'),
     exhausted: false,
     outdated: isOld && feed.outdated === 'none' ? 'behind_top' : feed.outdated,
   };

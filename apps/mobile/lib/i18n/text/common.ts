@@ -37,7 +37,7 @@ export const common = defineText({
     loading: 'Andraso kely…',
     noNetwork: 'Tsy misy fifandraisana. Jereo ny tambajotra dia andramo indray.',
     serverError: 'Misy olana ny mpizara. Andramo indray afaka kelikely.',
-    offlineWillSync: 'Tsy misy fifandraisana – halefa avy eo',
+    offlineWillSync: 'Tapaka ny tambajotra – halefa avy eo',
     tabs: {
       feed: 'Tolotra',
       favourites: 'Ankafizina',
