@@ -3,7 +3,7 @@ import type { Account } from '@tolotra/shared';
 import type { AccountChanges } from '@tolotra/shared/schemas/account';
 import { Clock } from '../config/clock.ts';
 import { Orm } from '../database/orm.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 
 @Injectable()
 export class Accounts {
@@ -15,7 +15,7 @@ export class Accounts {
   async read(id: string): Promise<Account> {
     const user = await this.orm.user.findUnique({ where: { id } });
     // Another of the user's phones may have deleted the account during this request.
-    if (!user?.phone) throw new ApiError('unauthorized', 'This account was deleted.');
+    if (!user?.phone) throw new ApiRefusal('unauthorized', 'This account was deleted.');
     return { id, phone: user.phone, language: user.language, tutorialDone: user.tutorialDone };
   }
 

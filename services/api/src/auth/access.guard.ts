@@ -6,7 +6,7 @@ import passport from 'passport';
 import { ExtractJwt, Strategy } from 'passport-jwt';
 import type { VerifiedCallback } from 'passport-jwt';
 import { Clock } from '../config/clock.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { OPEN_ROUTE } from '../http/public.decorator.ts';
 import type { CallerRequest } from '../http/signed-in.decorator.ts';
 import { Keyring } from './keyring.ts';
@@ -51,7 +51,7 @@ export class AccessGuard implements CanActivate {
     // Asking the database each time is what makes a sign-out hold at once, in every process.
     if (!claims || !(await this.signIns.isOpen(claims.sid))) {
       response.setHeader('WWW-Authenticate', 'Bearer');
-      throw new ApiError('unauthorized', 'The access token is missing, expired or revoked.');
+      throw new ApiRefusal('unauthorized', 'The access token is missing, expired or revoked.');
     }
     await this.rateLimit.count(claims.sub);
     request.caller = { userId: claims.sub, signInId: claims.sid };

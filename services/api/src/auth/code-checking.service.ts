@@ -4,17 +4,17 @@ import type { CodeGuess } from '@tolotra/shared/schemas/auth';
 import { Clock } from '../config/clock.ts';
 import { SqlDatabase } from '../database/sql-database.ts';
 import type { Sql } from '../database/sql-database.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { Keyring, sameSecret } from './keyring.ts';
 import { lockLatestCode } from './latest-code.ts';
 import { TRIES_PER_CODE } from './sign-in-rules.ts';
 import { SignInsService } from './sign-ins.service.ts';
 
-function wrongGuess(wrongTries: number): ApiError {
+function wrongGuess(wrongTries: number): ApiRefusal {
   const attemptsLeft = TRIES_PER_CODE - wrongTries;
   return attemptsLeft > 0
-    ? new ApiError('wrong_code', 'That is not the code.', { attemptsLeft })
-    : new ApiError('code_locked', 'Too many wrong tries. Ask for a new code.');
+    ? new ApiRefusal('wrong_code', 'That is not the code.', { attemptsLeft })
+    : new ApiRefusal('code_locked', 'Too many wrong tries. Ask for a new code.');
 }
 
 @Injectable()
@@ -29,11 +29,11 @@ export class CodeCheckingService {
   async verify(guess: CodeGuess): Promise<VerifiedSignIn> {
     // A refusal is returned, not thrown, so that the try it spent is committed.
     const verdict = await this.database.transaction((sql) => this.judge(sql, guess));
-    if (verdict instanceof ApiError) throw verdict;
+    if (verdict instanceof ApiRefusal) throw verdict;
     return verdict;
   }
 
-  private async judge(sql: Sql, guess: CodeGuess): Promise<VerifiedSignIn | ApiError> {
+  private async judge(sql: Sql, guess: CodeGuess): Promise<VerifiedSignIn | ApiRefusal> {
     const { phone, code, requestId } = guess;
     const phoneKey = this.keyring.keyOf('phone', phone);
     const requestKey = requestId && this.keyring.keyOf('verify request', phone, code, requestId);
@@ -45,7 +45,7 @@ export class CodeCheckingService {
 
     if (latest && latest.wrongTries >= TRIES_PER_CODE) return wrongGuess(latest.wrongTries);
     if (!latest || latest.used || latest.expiresAt <= now) {
-      return new ApiError('code_expired', 'No code is valid for this number. Ask for a new one.');
+      return new ApiRefusal('code_expired', 'No code is valid for this number. Ask for a new one.');
     }
 
     if (!sameSecret(this.keyring.codeOf(latest.nonce), code)) {

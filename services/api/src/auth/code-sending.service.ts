@@ -7,7 +7,7 @@ import type { CodeRequest } from '@tolotra/shared/schemas/auth';
 import { Clock } from '../config/clock.ts';
 import { SqlDatabase } from '../database/sql-database.ts';
 import type { Sql } from '../database/sql-database.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { SmsSender } from '../sms/sms-sender.ts';
 import type { Sms } from '../sms/sms-sender.ts';
 import { clientNetwork } from './client-network.ts';
@@ -46,7 +46,7 @@ export class CodeSendingService {
     if ((await this.smsSender.send(sms)) !== 'refused') return;
 
     await this.database.query('DELETE FROM sms_sends WHERE id = $1', [id]);
-    throw new ApiError('sms_unavailable', 'The SMS could not be sent. Try again in a moment.');
+    throw new ApiRefusal('sms_unavailable', 'The SMS could not be sent. Try again in a moment.');
   }
 
   private async record(

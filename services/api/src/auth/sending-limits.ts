@@ -1,7 +1,7 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Settings } from '../config/settings.ts';
 import type { Sql } from '../database/sql-database.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { DAY_MS, earlier, HOUR_MS, secondsUntil, WRONG_TRIES_PER_DAY } from './sign-in-rules.ts';
 
 export interface Requester {
@@ -39,9 +39,13 @@ export class SendingLimits {
       [phoneKey, dayAgo],
     );
     if (!nthLatest) return;
-    throw new ApiError('too_many_wrong_codes', 'Too many wrong codes were tried for this number.', {
-      retryAfterSeconds: secondsUntil(nthLatest.guessedAt, dayAgo),
-    });
+    throw new ApiRefusal(
+      'too_many_wrong_codes',
+      'Too many wrong codes were tried for this number.',
+      {
+        retryAfterSeconds: secondsUntil(nthLatest.guessedAt, dayAgo),
+      },
+    );
   }
 
   checkWait(lastSentAt: Date, now: Date): void {
@@ -49,7 +53,7 @@ export class SendingLimits {
     // Another process's clock may be ahead of ours.
     const retryAfterSeconds = Math.min(wait, wait + secondsUntil(lastSentAt, now));
     if (retryAfterSeconds <= 0) return;
-    throw new ApiError('resend_too_soon', 'A code was just sent to this number.', {
+    throw new ApiRefusal('resend_too_soon', 'A code was just sent to this number.', {
       retryAfterSeconds,
     });
   }
@@ -73,7 +77,7 @@ export class SendingLimits {
     ];
     const retryAfterSeconds = Math.max(...waits);
     if (retryAfterSeconds === 0) return;
-    throw new ApiError('sms_budget_spent', 'Too many codes were sent.', { retryAfterSeconds });
+    throw new ApiRefusal('sms_budget_spent', 'Too many codes were sent.', { retryAfterSeconds });
   }
 
   /** Also tells the operator, at most once an hour, which budget is turning people away. */

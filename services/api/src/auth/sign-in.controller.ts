@@ -13,7 +13,7 @@ import {
 import type { CodeGuess, CodeRequest, RefreshTokenBody } from '@tolotra/shared/schemas/auth';
 import type { Response } from 'express';
 import { Settings } from '../config/settings.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { Public } from '../http/public.decorator.ts';
 import { CodeCheckingService } from './code-checking.service.ts';
 import { CodeSendingService } from './code-sending.service.ts';
@@ -30,7 +30,8 @@ const PHONE_PROBLEMS: Record<PhoneProblem, string> = {
 
 function withE164<Input extends { phone: string }>(input: Input): Input {
   const check = checkPhone(input.phone);
-  if (!check.valid) throw new ApiError('invalid_phone', `phone: ${PHONE_PROBLEMS[check.problem]}`);
+  if (!check.valid)
+    throw new ApiRefusal('invalid_phone', `phone: ${PHONE_PROBLEMS[check.problem]}`);
   return { ...input, phone: check.e164 };
 }
 

@@ -3,7 +3,7 @@ import type { Account, Language, TokenPair, VerifiedSignIn } from '@tolotra/shar
 import { Clock } from '../config/clock.ts';
 import { SqlDatabase } from '../database/sql-database.ts';
 import type { Sql } from '../database/sql-database.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { earlier, SIGN_IN_IDLE_LIFE_MS, VERIFY_REPEAT_MS } from './sign-in-rules.ts';
 import { TokenMint } from './token-mint.ts';
 import type { RefreshClaims } from './token-mint.ts';
@@ -74,7 +74,7 @@ export class SignInsService {
       if (signIn) return this.mint.issue(signIn.userId, next);
       await this.revoke(claims.signInId);
     }
-    throw new ApiError('invalid_refresh_token', 'This sign-in has ended. Sign in again.');
+    throw new ApiRefusal('invalid_refresh_token', 'This sign-in has ended. Sign in again.');
   }
 
   async signOut(refreshToken: string): Promise<void> {

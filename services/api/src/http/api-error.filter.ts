@@ -1,7 +1,7 @@
 import { Catch, HttpException, Logger } from '@nestjs/common';
 import type { ArgumentsHost, ExceptionFilter } from '@nestjs/common';
 import type { Response } from 'express';
-import { ApiError } from './api-error.ts';
+import { ApiRefusal } from './api-refusal.ts';
 
 export const MAX_BODY_BYTES = 100_000;
 const OUTAGE_RETRY_SECONDS = 5;
@@ -29,26 +29,30 @@ export class ApiErrorFilter implements ExceptionFilter {
     response.status(status).json(body);
   }
 
-  private explain(error: unknown): ApiError {
-    if (error instanceof ApiError) return error;
+  private explain(error: unknown): ApiRefusal {
+    if (error instanceof ApiRefusal) return error;
 
     const status = statusOf(error);
-    if (status === 404) return new ApiError('not_found', 'There is no such route.');
+    if (status === 404) return new ApiRefusal('not_found', 'There is no such route.');
     if (status === 413) {
-      return new ApiError('body_too_large', `The body is over ${MAX_BODY_BYTES / 1000} kB.`);
+      return new ApiRefusal('body_too_large', `The body is over ${MAX_BODY_BYTES / 1000} kB.`);
     }
     if (status >= 400 && status < 500) {
       const reason = (error as Error).message.toWellFormed();
-      return new ApiError('invalid_request', `The request cannot be read: ${reason}`);
+      return new ApiRefusal('invalid_request', `The request cannot be read: ${reason}`);
     }
 
     if (this.isDatabaseOutage(error)) {
       this.logger.warn('The database does not answer');
-      return new ApiError('database_unavailable', 'The database does not answer. Try again soon.', {
-        retryAfterSeconds: OUTAGE_RETRY_SECONDS,
-      });
+      return new ApiRefusal(
+        'database_unavailable',
+        'The database does not answer. Try again soon.',
+        {
+          retryAfterSeconds: OUTAGE_RETRY_SECONDS,
+        },
+      );
     }
     this.logger.error(error);
-    return new ApiError('internal_error', 'Something went wrong on the server.');
+    return new ApiRefusal('internal_error', 'Something went wrong on the server.');
   }
 }

@@ -1,5 +1,5 @@
 import type { ArgumentMetadata, PipeTransform } from '@nestjs/common';
-import { ApiError } from './api-error.ts';
+import { ApiRefusal } from './api-refusal.ts';
 
 const MAX_REPORTED_FAULTS = 5;
 const EARLIEST_YEAR = 1900;
@@ -47,7 +47,7 @@ export class InputPipe implements PipeTransform {
       .map(
         ({ path, message }) => `${(data ? [data, ...path] : path).join('.') || type}: ${message}`,
       );
-    if (lines.length > 0) throw new ApiError('invalid_request', lines.join('; '));
+    if (lines.length > 0) throw new ApiRefusal('invalid_request', lines.join('; '));
     return accepted;
   }
 }

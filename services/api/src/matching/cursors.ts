@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { RECENT_LIKES, type ScoredCriteria } from '@tolotra/shared/score/taste';
 import type { FavouriteMark } from '../favourites/favourites.service.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import type { RankedOffer } from './feed-order.ts';
 
 export interface FeedCursor {
@@ -31,7 +31,7 @@ function unpackId(packed: string): string {
 
 function fieldsOf(cursor: string, form: RegExp): string[] {
   const match = form.exec(cursor);
-  if (!match) throw new ApiError('invalid_request', 'cursor: Not a nextCursor of this route');
+  if (!match) throw new ApiRefusal('invalid_request', 'cursor: Not a nextCursor of this route');
   return match.slice(1);
 }
 

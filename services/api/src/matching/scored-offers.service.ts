@@ -6,7 +6,7 @@ import { Scorer } from '@tolotra/shared/score/scorer';
 import { tasteOf, type Taste } from '@tolotra/shared/score/taste';
 import { SqlDatabase } from '../database/sql-database.ts';
 import { Favourites, type FavouriteMark } from '../favourites/favourites.service.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 import { offerNotFound } from '../offers/offer-errors.ts';
 import { OfferViews } from '../offers/offer-views.service.ts';
 import { profileMissing } from '../profiles/profiles.service.ts';
@@ -38,7 +38,7 @@ export class ScoredOffers {
   async favourite(userId: string, offerId: string): Promise<FavouriteOffer> {
     const mark = await this.favourites.find(userId, offerId);
     const [offer] = mark ? await this.readMarked(userId, [mark]) : [];
-    if (!offer) throw new ApiError('not_found', 'This offer is not among the favourites.');
+    if (!offer) throw new ApiRefusal('not_found', 'This offer is not among the favourites.');
     return offer;
   }
 

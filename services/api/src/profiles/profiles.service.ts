@@ -3,10 +3,10 @@ import type { ProfileCriteria, SavedProfile, Sector } from '@tolotra/shared';
 import { Clock } from '../config/clock.ts';
 import { Orm } from '../database/orm.ts';
 import type { Profile } from '../generated/client.ts';
-import { ApiError } from '../http/api-error.ts';
+import { ApiRefusal } from '../http/api-refusal.ts';
 
-export function profileMissing(): ApiError {
-  return new ApiError('profile_missing', 'Save a profile first.');
+export function profileMissing(): ApiRefusal {
+  return new ApiRefusal('profile_missing', 'Save a profile first.');
 }
 
 function toSavedProfile(row: Profile): SavedProfile {

@@ -27,7 +27,7 @@ interface Details {
 }
 
 /** A refusal that the client is meant to read. The code decides the HTTP status. */
-export class ApiError extends Error {
+export class ApiRefusal extends Error {
   readonly status: number;
   readonly body: ApiErrorBody;
   readonly retryAfterSeconds: number | undefined;
