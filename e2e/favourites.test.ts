@@ -105,3 +105,12 @@ test('a long list scrolls on to its last page, and keeps its place under Detail'
     );
   await expect.poll(rowsInView).toBeGreaterThan(2);
 });
+
+test('returning to an unchanged list downloads nothing', async () => {
+  const app = await openSignedIn(server, { prepare: favouriteFirst(2) });
+  await expect.poll(async () => (await app.readSaved('cache'))?.queries.favourites).toBeDefined();
+  const reply = app.page.waitForResponse('**/favourites?*');
+  await openTab(app, 'Favourites');
+  expect((await reply).status()).toBe(304);
+  await expect.poll(() => app.page.getByText(/% match/).filter({ visible: true }).count()).toBe(2);
+});

@@ -20,8 +20,9 @@ async function spoilAccessToken(app) {
     const stored = JSON.parse(localStorage['tolotra.credentials']);
     stored.value.grant.accessToken = 'run-out';
     localStorage['tolotra.credentials'] = JSON.stringify(stored);
-    localStorage.removeItem('tolotra.cache');
   });
+  // At the next start, since a reply still on its way would save the cache again.
+  await app.page.addInitScript(() => localStorage.removeItem('tolotra.cache'));
 }
 
 test('a returning user goes from the code to the deck, and later opens on it offline', async () => {

@@ -62,8 +62,6 @@ test.each(CASES)(
     const advance = await takeClock(app);
     for (const size of [...SIZES, WITH_INSETS]) {
       await app.page.setViewportSize(size);
-      // The page reports its new layout through a timer, which the held clock must let run.
-      await expect.poll(() => advance(2).then(() => faultsAt(app, size, true))).toEqual([]);
       // The extremes of each lesson: wound up, fully out, and lifted at the end.
       for (const [stepMs, atRest] of [1, 2, 3].flatMap(() => [
         [480, true],
@@ -72,7 +70,9 @@ test.each(CASES)(
         [750, true],
       ])) {
         await advance(stepMs);
-        expect(await faultsAt(app, size, atRest)).toEqual([]);
+        // The page reports a new layout through timers, which the held clock must let run.
+        const faults = () => advance(2).then(() => faultsAt(app, size, atRest));
+        await expect.poll(faults, { interval: 250, timeout: 5000 }).toEqual([]);
       }
     }
   },

@@ -19,7 +19,8 @@ import { webBuild } from './web-build.ts';
 const KEEP_ALIVE_MS = 125_000;
 
 const markReply: RequestHandler = (_request, response, next) => {
-  response.setHeader(API_MARK_HEADER, '1').setHeader('Cache-Control', 'private, no-cache');
+  // Phones are shared, and an HTTP cache would keep a user's replies after they sign out.
+  response.setHeader(API_MARK_HEADER, '1').setHeader('Cache-Control', 'private, no-store');
   next();
 };
 

@@ -91,7 +91,7 @@ it.for(['gzip', 'br'])('compresses JSON with %s', async (encoding) => {
   const headers = { ...bearer(user.accessToken), 'accept-encoding': encoding };
   const reply = await fetch(`${server.url}/api/v1/feed`, { headers });
   expect(reply.headers.get('content-encoding')).toBe(encoding);
-  expect(reply.headers.get('cache-control')).toContain('private');
+  expect(reply.headers.get('cache-control')).toBe('private, no-store');
   expect(await reply.json()).toHaveProperty('items.length', 20);
 });
 

@@ -4,7 +4,6 @@ export const common = defineText({
   en: {
     back: 'Back',
     cancel: 'Cancel',
-    close: 'Close',
     continue: 'Continue',
     retry: 'Retry',
     undo: 'Undo',
@@ -17,7 +16,6 @@ export const common = defineText({
   fr: {
     back: 'Retour',
     cancel: 'Annuler',
-    close: 'Fermer',
     continue: 'Continuer',
     retry: 'Réessayer',
     undo: 'Annuler',
@@ -30,7 +28,6 @@ export const common = defineText({
   mg: {
     back: 'Hiverina',
     cancel: 'Aoka ihany',
-    close: 'Hidiana',
     continue: 'Tohizana',
     retry: 'Andramo indray',
     undo: 'Averina',
