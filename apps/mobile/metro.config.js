@@ -13,4 +13,13 @@ config.resolver.resolveRequest = (context, name, platform) =>
     platform,
   );
 
+// A module then runs when it is first used, so the first screen waits for no other's code. That
+// changes the order of side effects, so it is on only where the tests run the real bundle.
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (entries, bundle, ...rest) => {
+  const options = await getTransformOptions(entries, bundle, ...rest);
+  const inlineRequires = bundle.platform === 'web';
+  return { ...options, transform: { ...options.transform, inlineRequires } };
+};
+
 module.exports = config;

@@ -1,7 +1,7 @@
 import { DEFAULT_LANGUAGE, type Language, LANGUAGES } from '@tolotra/shared';
 import { reloadAppAsync } from 'expo';
-import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
+import { readLanguageCode } from '@/lib/device/language-code';
 import { readSaved } from '@/lib/storage/saved-values';
 import { watchVault } from '@/lib/storage/vault';
 import { heldCredentials, loadCredentials } from './credentials';
@@ -9,7 +9,7 @@ import { restoreSession, useSession } from './session';
 import { restoreSignIn } from './sign-in-store';
 
 function deviceLanguage(): Language {
-  const [{ languageCode }] = getLocales();
+  const languageCode = readLanguageCode();
   return LANGUAGES.find((language) => language === languageCode) ?? DEFAULT_LANGUAGE;
 }
 
