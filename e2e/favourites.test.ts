@@ -112,5 +112,12 @@ test('returning to an unchanged list downloads nothing', async () => {
   const reply = app.page.waitForResponse('**/favourites?*');
   await openTab(app, 'Favourites');
   expect((await reply).status()).toBe(304);
-  await expect.poll(() => app.page.getByText(/% match/).filter({ visible: true }).count()).toBe(2);
+  await expect
+    .poll(() =>
+      app.page
+        .getByText(/% match/)
+        .filter({ visible: true })
+        .count(),
+    )
+    .toBe(2);
 });

@@ -80,6 +80,22 @@ test.each(['fr', 'mg'])('the button stays above the keyboard, in %s', async (lan
   });
 });
 
+test('at double size with the keyboard up, the cells and their error stay in sight', async () => {
+  const app = await openApp(server, {
+    size: ABOVE_KEYBOARD,
+    textScale: 2,
+    saved: { language: 'mg' },
+  });
+  await askForCode(app, newPhoneNumber());
+  await enterCode(app, '000000');
+  const alert = app.page.getByRole('alert');
+  await expect
+    .poll(() => alert.boundingBox().then(({ y, height }) => y + height))
+    .toBeLessThanOrEqual(ABOVE_KEYBOARD.height);
+  expect((await app.page.getByTestId('code-input').boundingBox()).y).toBeGreaterThanOrEqual(0);
+  await app.screenshot('sign-in-keyboard-large');
+});
+
 test('the keyboard coming up keeps the focus and the text', async () => {
   const app = await openApp(server, { size: SMALL_PHONE, saved: { language: 'en' } });
   await app.page.getByTestId('phone-number').fill('034');

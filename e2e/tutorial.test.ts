@@ -112,6 +112,11 @@ test('a full loop and three practice gestures record nothing, and leave the same
   )(9500);
   await app.page.clock.resume();
 
+  await app.page.getByTestId('deck-favourite').tap();
+  await app.page.getByTestId('deck-like').tap();
+  expect(await app.page.getByTestId('tutorial-done-like').count()).toBe(0);
+  await expect.poll(() => opacityOf(app, 'tutorial-caption-pass')).toBe(1);
+
   await swipeRight(app);
   await app.page.getByTestId('tutorial-done-like').waitFor();
   await expect.poll(() => opacityOf(app, 'tutorial-caption-pass')).toBe(1);

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 import { CodeField } from '@/components/sign-in/code-field';
 import { CodeStatus } from '@/components/sign-in/code-status';
+import { KeepInView } from '@/components/sign-in/keep-in-view';
 import { StepFrame } from '@/components/sign-in/step-frame';
 import { WaitButton } from '@/components/sign-in/wait-button';
 import { ActionButton } from '@/components/ui/action-button';
@@ -42,7 +43,7 @@ export function CodeScreen({ sent }: { sent: SentCode }): ReactNode {
           onPress={goBack}
         />
       </View>
-      <View style={styles.code}>
+      <KeepInView style={styles.code}>
         <CodeField
           input={input}
           digits={digits}
@@ -50,7 +51,7 @@ export function CodeScreen({ sent }: { sent: SentCode }): ReactNode {
           onChangeText={editCode}
         />
         <CodeStatus />
-      </View>
+      </KeepInView>
       {failure?.during === 'verifying' && !isVerdict(failure) && (
         <ActionButton label={t('common.retry')} icon="refresh" onPress={() => void submitCode()} />
       )}

@@ -138,6 +138,19 @@ describe('the tutorial', () => {
     expect(focus.mock.lastCall[0].props.testID).toBe('offer-card');
   });
 
+  test('a double tap on Got it does not swipe the card that comes after', async () => {
+    const rerender = await showFeed({ teaching: true });
+    rerender({ teaching: false });
+    layOut();
+    await pass(200);
+    fireEvent.press(screen.getByTestId('deck-like'));
+    await pass(1000);
+    expect(swipes()).toEqual([]);
+    fireEvent.press(screen.getByTestId('deck-like'));
+    await pass();
+    expect(swipes()).toEqual(['like offer-1']);
+  });
+
   test("Android's Back dismisses it", async () => {
     const listen = jest.spyOn(BackHandler, 'addEventListener');
     const onTaught = jest.fn();

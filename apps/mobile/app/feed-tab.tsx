@@ -47,7 +47,7 @@ export function FeedTab({ visible, teaching, onTaught, ...exits }: Props): React
         </View>
         <OfflineNotice />
       </View>
-      <Deck deck={deck} takesFocus={wasCovered} onOpen={setOpened} {...exits} />
+      <Deck deck={deck} uncovered={wasCovered} onOpen={setOpened} {...exits} />
     </TabPage>
   );
 }

@@ -15,12 +15,12 @@ export type DeckButton = SwipeAction | 'favourite' | 'undo';
 interface Props {
   lean: DerivedValue<number>;
   disabled: readonly DeckButton[];
-  /** True for the moment in which a card leaves, when presses are ignored. */
+  /** True for a moment after the top card has changed, when presses are ignored. */
   settling?: boolean;
-  /** The tutorial's copy: unlabelled, and out of reach of touch, keyboard and screen reader. */
+  /** The tutorial's copy: unlabelled, and for touch only. */
   forShow?: boolean;
   starred?: boolean;
-  onPress?: (button: DeckButton) => void;
+  onPress: (button: DeckButton) => void;
 }
 
 export function DeckButtons({
@@ -71,7 +71,6 @@ export function DeckButtons({
       aria-label={t('deck.actions')}
       aria-disabled={settling}
       aria-hidden={forShow}
-      pointerEvents={forShow ? 'none' : 'auto'}
       style={[styles.row, forShow && styles.unlabelled]}
     >
       {buttons.map(({ name, ...look }) => (
@@ -81,7 +80,7 @@ export function DeckButtons({
           face={{ ...look, labelShown: !forShow }}
           disabled={disabled.includes(name)}
           tabIndex={forShow || disabled.includes(name) ? -1 : 0}
-          onPress={() => onPress?.(name)}
+          onPress={() => onPress(name)}
         />
       ))}
     </View>

@@ -14,20 +14,24 @@ import { DeckButtons, type DeckButton } from './deck-buttons';
 import { DeckCard, LEAVE_MS, type DeckEvent } from './deck-card';
 import { DeckPlaceholder, type DeckExits } from './deck-placeholder';
 
+const ARRIVE_MS = 500;
+
 interface Props extends DeckExits {
   deck: DeckView;
-  /** Coming back from the tutorial or from Detail, the screen reader returns to the card. */
-  takesFocus: boolean;
+  /** True when the deck takes the place of the tutorial or of Detail. */
+  uncovered: boolean;
   onOpen: (offer: ScoredOffer) => void;
 }
 
-export function Deck({ deck, takesFocus, onOpen, ...exits }: Props): ReactNode {
+export function Deck({ deck, uncovered, onOpen, ...exits }: Props): ReactNode {
   const { t } = useTranslation();
   const actions = useOfferActions();
   const canUndo = useStore(useUserData().undo, (undo) => undo.offer !== null);
   const lean = useSharedValue(0);
   const [leaving, setLeaving] = useState<{ offer: ScoredOffer; action: SwipeAction } | null>(null);
-  const [focusedId] = useState(takesFocus ? deck.cards[0]?.id : undefined);
+  // The second half of a double tap on the screen that was here would land on a button.
+  const [arriving, setArriving] = useState(uncovered);
+  const [focusedId] = useState(uncovered ? deck.cards[0]?.id : undefined);
   // Refs, since two events can arrive before React has drawn the first.
   const touchedId = useRef<string | null>(null);
   const leavingId = useRef<string | null>(null);
@@ -41,6 +45,11 @@ export function Deck({ deck, takesFocus, onOpen, ...exits }: Props): ReactNode {
     const timer = setTimeout(() => setLeaving(null), LEAVE_MS);
     return () => clearTimeout(timer);
   }, [leaving]);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setArriving(false), ARRIVE_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useAnnouncement(leaving ? [t(`offer.${leaving.action}`), top?.title].join('. ') : undefined);
 
@@ -64,7 +73,7 @@ export function Deck({ deck, takesFocus, onOpen, ...exits }: Props): ReactNode {
   );
 
   function onPress(button: DeckButton): void {
-    if (top && touchedId.current === top.id) return;
+    if (arriving || (top && touchedId.current === top.id)) return;
     if (button === 'undo') {
       actions.undoSwipe();
       setLeaving(null);
@@ -108,7 +117,7 @@ export function Deck({ deck, takesFocus, onOpen, ...exits }: Props): ReactNode {
           ...(canUndo ? [] : (['undo'] as const)),
           ...(top ? [] : (['pass', 'favourite', 'like'] as const)),
         ]}
-        settling={leaving !== null}
+        settling={arriving || leaving !== null}
         starred={top?.favourite}
         onPress={onPress}
       />

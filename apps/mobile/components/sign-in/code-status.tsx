@@ -15,11 +15,15 @@ import { textStyle } from '@/lib/theme/typography';
 export function CodeStatus(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { busy, failure, justResent } = useSignIn();
+  const { busy, failure, news } = useSignIn();
   const message = useFailureMessage(failure);
   const isChecking = busy === 'verifying';
-  const resent = justResent ? t('signIn.code.resent') : undefined;
-  const progress = isChecking ? t('signIn.code.checking') : resent;
+  const justResent = news === 'resent';
+  const progress = isChecking
+    ? t('signIn.code.checking')
+    : news
+      ? t(`signIn.code.${news}`)
+      : undefined;
   useAnnouncement(progress);
 
   if (message) return <FieldError message={message} />;

@@ -8,7 +8,7 @@ import { LabelledInput } from '@/components/ui/labelled-input';
 import {
   checkEntry,
   displayPhone,
-  isLandline,
+  doubtAbout,
   isMalagasy,
   withNumberText,
   withPrefixText,
@@ -17,6 +17,7 @@ import { editPhone, tidyPhone } from '@/lib/auth/sign-in-flow';
 import { useSignIn } from '@/lib/auth/sign-in-store';
 import { SPACE } from '@/lib/theme/metrics';
 import { useTextScale } from '@/lib/theme/typography';
+import { KeepInView } from './keep-in-view';
 
 const PREFIX_WIDTH_DP = 78;
 const STACK_ABOVE_TEXT_SCALE = 1.2;
@@ -45,6 +46,7 @@ export function PhoneFields({ quiet, onSubmit }: Props): ReactNode {
   const [editing, setEditing] = useState<'prefix' | 'number' | null>('number');
   const check = checkEntry(entry);
   const problem = check.valid ? null : check.problem;
+  const doubt = check.valid && doubtAbout(check.e164);
   // What more typing can put right is a hint, and becomes an error once the field is left.
   const isUnfinished =
     problem === 'empty' ||
@@ -62,7 +64,7 @@ export function PhoneFields({ quiet, onSubmit }: Props): ReactNode {
   };
 
   return (
-    <View>
+    <KeepInView>
       <View style={[styles.group, textScale <= STACK_ABOVE_TEXT_SCALE && styles.row]}>
         <LabelledInput
           {...BOTH_FIELDS}
@@ -105,14 +107,14 @@ export function PhoneFields({ quiet, onSubmit }: Props): ReactNode {
           </AppText>
         )}
         {!quiet && check.valid && (
-          <AppText variant="support" colour={isLandline(check.e164) ? 'caution' : 'positive'}>
-            {isLandline(check.e164)
-              ? t('signIn.phone.landline')
+          <AppText variant="support" colour={doubt ? 'caution' : 'positive'}>
+            {doubt
+              ? t(`signIn.phone.${doubt}`)
               : t('signIn.phone.willGoTo', { phone: displayPhone(check.e164) })}
           </AppText>
         )}
       </View>
-    </View>
+    </KeepInView>
   );
 }
 

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardFrame } from '@/components/ui/keyboard-frame';
@@ -8,6 +8,7 @@ import { Panel } from '@/components/ui/panel';
 import { COLUMN, CORNER, SPACE } from '@/lib/theme/metrics';
 import { BRAND } from '@/lib/theme/palette';
 import { stylesByScheme } from '@/lib/theme/styles-by-scheme';
+import { KeptEdgeContext } from './keep-in-view';
 
 const CARD_OVERLAP_DP = 28;
 const NARROW_BELOW_DP = 360;
@@ -28,6 +29,14 @@ export function SignInFrame({ band, tallBand, tight, onHeight, children }: Props
   const insets = useSafeAreaInsets();
   const isNarrow = useWindowDimensions().width < NARROW_BELOW_DP;
   const [bandHeight, setBandHeight] = useState(0);
+  const [viewHeight, setViewHeight] = useState(Infinity);
+  const [keptEdge, setKeptEdge] = useState(0);
+  const scroll = useRef<ScrollView>(null);
+  const hiddenDp = bandHeight - CARD_OVERLAP_DP + keptEdge + SPACE.sm - viewHeight;
+  useEffect(() => {
+    if (keptEdge > 0 && hiddenDp > 0) scroll.current?.scrollTo({ y: hiddenDp, animated: false });
+  }, [keptEdge, hiddenDp]);
+
   return (
     <KeyboardFrame>
       <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -39,11 +48,15 @@ export function SignInFrame({ band, tallBand, tight, onHeight, children }: Props
           style={[styles.gradient, { height: insets.top + bandHeight }]}
         />
         <ScrollView
+          ref={scroll}
           role="main"
           bounces={false}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.grows}
-          onLayout={({ nativeEvent }) => onHeight?.(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent: { layout } }) => {
+            setViewHeight(layout.height);
+            onHeight?.(layout.height);
+          }}
         >
           <View
             style={[styles.band, tallBand && styles.grows]}
@@ -56,7 +69,7 @@ export function SignInFrame({ band, tallBand, tight, onHeight, children }: Props
               <Panel
                 style={[styles.card, isNarrow && styles.narrowCard, tight && styles.tightCard]}
               >
-                {children}
+                <KeptEdgeContext value={setKeptEdge}>{children}</KeptEdgeContext>
               </Panel>
             </View>
           </View>

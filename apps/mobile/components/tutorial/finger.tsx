@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '@/components/ui/icon';
 import { MOVING_LAYER, STACKING } from '@/lib/theme/layers';
 import { CORNER } from '@/lib/theme/metrics';
-import { BRAND } from '@/lib/theme/palette';
+import { BRAND, SPOTLIGHT } from '@/lib/theme/palette';
 import type { Show } from '@/lib/tutorial/use-show';
 
 import { FINGERTIP_DP, Hand, HAND_DP, HandShadow } from './hand';
@@ -61,11 +61,11 @@ export function Finger({ pose, presence, cardHeight, still }: Props): ReactNode 
       <Animated.View style={[styles.tip, { top: restingY }, tip]}>
         {still && (
           <>
-            <View style={[styles.arrow, { left: -48 - ARROW_DP }]}>
-              <Icon name="arrow-back" size={24} colour={BRAND.white} />
+            <View style={[styles.arrow, { left: -48 - ARROW_DP, backgroundColor: SPOTLIGHT.pass }]}>
+              <Icon name="arrow-back" size={24} colour={BRAND.navy} />
             </View>
-            <View style={[styles.arrow, { left: 60 }]}>
-              <Icon name="arrow-forward" size={24} colour={BRAND.white} />
+            <View style={[styles.arrow, { left: 60, backgroundColor: SPOTLIGHT.like }]}>
+              <Icon name="arrow-forward" size={24} colour={BRAND.navy} />
             </View>
           </>
         )}
@@ -116,9 +116,8 @@ const styles = StyleSheet.create({
     top: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: BRAND.blue,
     borderWidth: 2,
-    borderColor: BRAND.white,
+    borderColor: BRAND.navy,
   },
   hand: {
     ...HAND_DP,

@@ -6,11 +6,9 @@ import Animated from 'react-native-reanimated';
 import { AppText } from '@/components/ui/app-text';
 import { MOVING_LAYER } from '@/lib/theme/layers';
 import { SPOTLIGHT } from '@/lib/theme/palette';
-import { LESSONS } from '@/lib/tutorial/timeline';
-import { useLessonStyle, type Subject } from '@/lib/tutorial/use-lesson-style';
+import { SUBJECTS, type Subject } from '@/lib/tutorial/practice';
+import { useLessonStyle } from '@/lib/tutorial/use-lesson-style';
 import type { Rehearsal } from '@/lib/tutorial/use-rehearsal';
-
-const SUBJECTS: Subject[] = [...LESSONS, 'ready'];
 
 interface Props {
   rehearsal: Rehearsal;
@@ -25,12 +23,7 @@ function Caption({ subject, rehearsal, maxScale }: Props & { subject: Subject })
       <AppText variant="subheading" centred maxScale={maxScale} style={styles.gesture}>
         {t(`tutorial.${subject}.gesture`)}
       </AppText>
-      <AppText
-        variant="strong"
-        centred
-        maxScale={maxScale}
-        style={{ color: SPOTLIGHT[subject === 'ready' ? 'text' : subject] }}
-      >
+      <AppText variant="strong" centred maxScale={maxScale} style={{ color: SPOTLIGHT[subject] }}>
         {t(`tutorial.${subject}.result`)}
       </AppText>
     </Animated.View>

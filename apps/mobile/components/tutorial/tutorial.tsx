@@ -45,7 +45,7 @@ export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
   const { t } = useTranslation();
   const still = useReducedMotion();
   const rehearsal = useRehearsal(watched, still);
-  const { left, pose, presence, cardX, glimpse, gesture } = rehearsal;
+  const { left, pose, presence, cardX, glimpse, gesture, press } = rehearsal;
   const styles = useStyles();
   const [height, setHeight] = useState(0);
   const maxScale = textCeiling(height);
@@ -102,7 +102,13 @@ export function Tutorial({ offer, watched, onDone }: Props): ReactNode {
           )}
         </CardStage>
         {height >= BUTTONS_FIT_DP[still ? 'still' : 'moving'] && (
-          <DeckButtons forShow lean={cardX} disabled={['undo']} />
+          <DeckButtons
+            forShow
+            lean={cardX}
+            disabled={['undo']}
+            starred={rehearsal.answer === 'favourite'}
+            onPress={(button) => button !== 'undo' && press(button)}
+          />
         )}
         <View style={styles.closing}>
           <AppText aria-hidden variant="label" centred maxScale={maxScale} style={styles.note}>

@@ -15,6 +15,7 @@ export interface PhoneEntry {
 
 const MADAGASCAR_PREFIX = `+${MADAGASCAR_CALLING_CODE}`;
 const LANDLINE_START = `${MADAGASCAR_PREFIX}20`;
+const MOBILE_START = `${MADAGASCAR_PREFIX}3`;
 
 export const BLANK_ENTRY: PhoneEntry = { prefix: MADAGASCAR_PREFIX, number: '' };
 
@@ -50,10 +51,11 @@ function hasOneMore(longer: string, shorter: string): boolean {
 
 /** A paste or an autofill is split at once. Typed text is left alone, so the caret stays put. */
 export function withNumberText(entry: PhoneEntry, text: string): PhoneEntry {
-  const full = findFullNumber(text, entry.prefix);
-  if (!full) return { ...entry, number: text };
-  const isKeystroke = hasOneMore(text, entry.number) || hasOneMore(entry.number, text);
-  return isKeystroke ? { ...toEntry(full), number: text } : toEntry(full);
+  if (Math.abs(text.length - entry.number.length) === 1) return { ...entry, number: text };
+  // A paste may bring its label along, as in "Tél : 034…".
+  const number = text.replace(/^[^\d+(]+(?=[\d+(])/, '');
+  const full = findFullNumber(number, entry.prefix);
+  return full ? toEntry(full) : { ...entry, number };
 }
 
 export function withPrefixText(entry: PhoneEntry, text: string): PhoneEntry {
@@ -77,11 +79,13 @@ export function checkEntry(entry: PhoneEntry): PhoneCheck {
 }
 
 export function isMalagasy(entry: PhoneEntry): boolean {
-  return readPrefix(entry.prefix) === MADAGASCAR_PREFIX;
+  return tidied(entry).prefix === MADAGASCAR_PREFIX;
 }
 
-export function isLandline(e164: string): boolean {
-  return e164.startsWith(LANDLINE_START);
+/** Why a valid number may get no SMS. It can still be sent to, since new ranges do open. */
+export function doubtAbout(e164: string): 'landline' | 'notMobile' | null {
+  if (!e164.startsWith(MADAGASCAR_PREFIX) || e164.startsWith(MOBILE_START)) return null;
+  return e164.startsWith(LANDLINE_START) ? 'landline' : 'notMobile';
 }
 
 /** Grouped for reading, with spaces that keep it on one line. */

@@ -34,7 +34,7 @@ export function goBack(): void {
   const { step, busy } = useSignIn.getState();
   if (busy) return;
   const previous = step === 'code' ? 'phone' : 'language';
-  void saveSignIn({ step: previous, digits: '', failure: null, justResent: false });
+  void saveSignIn({ step: previous, digits: '', failure: null, news: null });
 }
 
 export function editPhone(entry: PhoneEntry): void {
@@ -52,8 +52,8 @@ async function askForCode(phone: string): Promise<Partial<SignInState>> {
     const reply = await publicApi.post('/auth/request-code', { phone, language: shownLanguage() });
     const resendWait = startWait(readRetryAfter(reply) ?? SMS_RESEND_WAIT_SECONDS);
     const resends = mayStillWork(earlier) ? earlier.resends + 1 : 0;
-    const justResent = step === 'code';
-    return { step: 'code', sent: { phone, resendWait, resends, locked: false }, justResent };
+    const news = step === 'code' ? 'resent' : null;
+    return { step: 'code', sent: { phone, resendWait, resends, locked: false }, news };
   } catch (error) {
     const problem = toProblem(error);
     if (problem.kind === 'offline' || problem.code !== 'resend_too_soon') {
@@ -66,6 +66,7 @@ async function askForCode(phone: string): Promise<Partial<SignInState>> {
     return {
       step: 'code',
       sent: { phone, resendWait, resends: earlier?.resends ?? 0, locked: false },
+      news: 'alreadySent',
     };
   }
 }
@@ -77,7 +78,7 @@ export async function sendCode(): Promise<void> {
   if (state.busy || !check.valid || secondsLeft(lockWait(state)) > 0) return;
   useSession.setState({ endedBy: null });
   tidyPhone();
-  void saveSignIn({ busy: 'sending', failure: null, justResent: false, digits: '' });
+  void saveSignIn({ busy: 'sending', failure: null, news: null, digits: '' });
   await saveSignIn({ ...(await askForCode(check.e164)), busy: null });
   // A slow SMS may have been typed in meanwhile.
   await submitCode();
@@ -87,7 +88,7 @@ export function editCode(text: string): void {
   const { digits: before, busy } = useSignIn.getState();
   const digits = readCodeText(before, text);
   if (busy === 'verifying' || digits === before) return;
-  useSignIn.setState({ digits, failure: null, justResent: false });
+  useSignIn.setState({ digits, failure: null, news: null });
   void submitCode();
 }
 
@@ -103,7 +104,7 @@ export async function submitCode(): Promise<void> {
   const { digits: code, sent, unanswered, busy } = useSignIn.getState();
   if (busy || !sent || code.length < SMS_CODE_DIGITS) return;
   const attempt = unanswered?.code === code ? unanswered : { code, requestId: randomUUID() };
-  await saveSignIn({ busy: 'verifying', failure: null, justResent: false, unanswered: attempt });
+  await saveSignIn({ busy: 'verifying', failure: null, news: null, unanswered: attempt });
   try {
     const request = { phone: sent.phone, ...attempt };
     const { data } = await publicApi.post<VerifiedSignIn>('/auth/verify', request);

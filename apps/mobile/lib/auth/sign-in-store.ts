@@ -26,7 +26,7 @@ export interface SignInState extends SavedSignIn {
   digits: string;
   busy: 'sending' | 'verifying' | null;
   failure: SignInFailure | null;
-  justResent: boolean;
+  news: 'resent' | 'alreadySent' | null;
 }
 
 export const FRESH_SIGN_IN: SignInState = {
@@ -37,7 +37,7 @@ export const FRESH_SIGN_IN: SignInState = {
   digits: '',
   busy: null,
   failure: null,
-  justResent: false,
+  news: null,
 };
 
 export const useSignIn = create<SignInState>(() => FRESH_SIGN_IN);

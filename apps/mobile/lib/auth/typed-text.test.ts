@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 
 import { readCodeText } from './code-text';
-import { BLANK_ENTRY, checkEntry, tidied, withNumberText, withPrefixText } from './phone-entry';
+import {
+  BLANK_ENTRY,
+  checkEntry,
+  doubtAbout,
+  tidied,
+  withNumberText,
+  withPrefixText,
+} from './phone-entry';
 
 const typeInto = (entry, text) =>
   [...text].reduce((typed, key) => withNumberText(typed, typed.number + key), entry);
@@ -63,4 +70,22 @@ test.each([
   ['+261', '+2', { problem: 'too_short' }],
 ])('prefix %j with number %j gives %j', (prefix, number, expected) => {
   expect(checkEntry({ prefix, number })).toMatchObject(expected);
+});
+test('a foreign number typed and erased leaves +261 in place', () => {
+  let entry = typeInto(BLANK_ENTRY, '+33612345678');
+  while (entry.number) entry = withNumberText(entry, entry.number.slice(0, -1));
+  expect(checkEntry(typeInto(entry, '0341234599'))).toEqual({ valid: true, e164: '+261341234599' });
+});
+
+test('a number pasted with its label is understood', () => {
+  expect(withNumberText(BLANK_ENTRY, 'Tél : 034 12 345 67').number).toBe('034 12 345 67');
+});
+
+test.each([
+  ['+261341234567', null],
+  ['+261202212345', 'landline'],
+  ['+261441234567', 'notMobile'],
+  ['+33612345678', null],
+])('the doubt about %s is %s', (e164, doubt) => {
+  expect(doubtAbout(e164)).toBe(doubt);
 });

@@ -79,6 +79,9 @@ export const SPOTLIGHT = {
   like: '#86efac',
   pass: '#fca5a5',
   detail: BRAND.sky,
+  favourite: BRAND.sky,
+  praise: '#c8d4e3',
+  ready: '#c8d4e3',
 } as const;
 
 export const HAND = {

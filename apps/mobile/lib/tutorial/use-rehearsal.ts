@@ -14,10 +14,10 @@ import {
 import { COMMIT_DP, directionOf } from '@/lib/deck/swipe-rule';
 import { RETURN_SPRING, useCardGesture } from '@/lib/deck/use-card-gesture';
 
-import { practise, UNPRACTISED, type Practice } from './practice';
+import { practise, UNPRACTISED, type Practice, type PracticeButton } from './practice';
 import { useShow, type Show } from './use-show';
 
-const SETTLE_MS = { like: 1200, pass: 1200, detail: 1700, nothing: 700 };
+const SETTLE_MS = { answered: 1600, unanswered: 700 };
 const GLIMPSE_MS = 280;
 
 export interface Rehearsal extends Show, Practice {
@@ -25,12 +25,13 @@ export interface Rehearsal extends Show, Practice {
   cardX: DerivedValue<number>;
   glimpse: DerivedValue<number>;
   gesture: ComposedGesture;
+  press: (button: PracticeButton) => void;
 }
 
 /** Shares one card between the show and the user, who takes it over by touching it. */
 export function useRehearsal(watched: boolean, still: boolean): Rehearsal {
   const [practice, dispatch] = useReducer(practise, UNPRACTISED);
-  const { left, turn, made } = practice;
+  const { left, turn, made, answer } = practice;
   const showHasCard = turn === 'show' && left.length > 0;
   const playing = showHasCard && watched && !still;
   const { pose, presence } = useShow(left, playing, showHasCard);
@@ -55,9 +56,12 @@ export function useRehearsal(watched: boolean, still: boolean): Rehearsal {
   // A timer, since with reduced motion an animation's own callback may never come.
   useEffect(() => {
     if (turn !== 'settling') return;
-    const timer = setTimeout(() => dispatch('settled'), SETTLE_MS[made ?? 'nothing']);
+    const timer = setTimeout(
+      () => dispatch('settled'),
+      SETTLE_MS[answer ? 'answered' : 'unanswered'],
+    );
     return () => clearTimeout(timer);
-  }, [turn, made]);
+  }, [turn, made, answer]);
 
   useEffect(
     () => opened.set(withTiming(made === 'detail' ? 1 : 0, { duration: GLIMPSE_MS })),
@@ -70,6 +74,10 @@ export function useRehearsal(watched: boolean, still: boolean): Rehearsal {
     presence,
     playing,
     gesture,
+    press(button) {
+      if (button !== 'favourite') throwCard(button);
+      dispatch({ button });
+    },
     cardX: useDerivedValue(() => dragX.get() + pose.get().cardX * presence.get()),
     glimpse: useDerivedValue(() => Math.max(opened.get(), pose.get().glimpse * presence.get())),
   };

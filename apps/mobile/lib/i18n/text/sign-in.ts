@@ -14,6 +14,7 @@ export const signIn = defineText({
       sendIn: 'Send code in {{seconds}} s',
       willGoTo: 'SMS to {{phone}}',
       landline: 'A 020 number is a landline, and may not receive SMS.',
+      notMobile: 'Check the number: mobile numbers start with 03.',
       malagasy: {
         too_short: 'Enter {{digits}} digits after +261, like 34\u00a012\u00a0345\u00a067.',
         too_long: 'Too long: a number has {{digits}} digits after +261.',
@@ -37,6 +38,7 @@ export const signIn = defineText({
       resend: 'Resend code',
       resendIn: 'Resend code in {{seconds}} s',
       resent: 'Code sent again.',
+      alreadySent: 'A code was sent a moment ago. If it is used up, wait and resend.',
       help: 'Still no SMS? Check the number, your signal, and that your inbox is not full. It can take a few minutes.',
     },
     failure: {
@@ -79,6 +81,7 @@ export const signIn = defineText({
       sendIn: 'Envoyer le code dans {{seconds}}\u00a0s',
       willGoTo: 'SMS au {{phone}}',
       landline: 'Un numéro en 020 est un fixe\u00a0: il risque de ne pas recevoir le SMS.',
+      notMobile: 'Vérifiez le numéro\u00a0: un mobile commence par 03.',
       malagasy: {
         too_short: 'Saisissez {{digits}} chiffres après +261, comme 34\u00a012\u00a0345\u00a067.',
         too_long: 'Trop long\u00a0: un numéro a {{digits}} chiffres après +261.',
@@ -102,6 +105,7 @@ export const signIn = defineText({
       resend: 'Renvoyer le code',
       resendIn: 'Renvoyer le code dans {{seconds}}\u00a0s',
       resent: 'Code renvoyé.',
+      alreadySent: 'Un code vient d’être envoyé. S’il a déjà servi, attendez puis renvoyez.',
       help: 'Toujours rien\u00a0? Vérifiez le numéro, votre réseau, et que votre boîte SMS n’est pas pleine. L’envoi peut prendre quelques minutes.',
     },
     failure: {
@@ -148,6 +152,7 @@ export const signIn = defineText({
       sendIn: 'Alefaso ny kaody afaka {{seconds}}\u00a0s',
       willGoTo: 'SMS ho an’ny {{phone}}',
       landline: 'Telefaonina raikitra ny 020, ka mety tsy handray SMS.',
+      notMobile: 'Hamarino ny laharana: manomboka amin’ny 03 ny finday.',
       malagasy: {
         too_short: 'Isa {{digits}} aorian’ny +261, ohatra 34\u00a012\u00a0345\u00a067.',
         too_long: 'Lava loatra: isa {{digits}} no aorian’ny +261.',
@@ -171,6 +176,7 @@ export const signIn = defineText({
       resend: 'Alefaso indray',
       resendIn: 'Alefaso indray afaka {{seconds}}\u00a0s',
       resent: 'Nalefa indray ny kaody.',
+      alreadySent: 'Vao nalefa ny kaody iray. Raha efa nampiasaina, andraso dia alefaso indray.',
       help: 'Mbola tsy tonga ny SMS? Hamarino ny laharana, ny tambajotra, ary sao feno ny boaty SMS. Mety haharitra minitra vitsivitsy.',
     },
     failure: {
