@@ -15,7 +15,7 @@ import { openTutorial, takeClock } from '../support/tutorial-steps.ts';
 
 const PICTURES_DIR = '../docs/pictures';
 const LOOP_MS = 9000;
-const FRAME_MS = 60;
+const FRAME_MS = 90;
 const SIZE = { width: 320, height: 640 };
 
 const server = serverForSuite({ samples: true });
@@ -35,7 +35,7 @@ test('the tutorial, animated, in under 1 MB', async () => {
   }
   const gif = `${PICTURES_DIR}/tutorial.gif`;
   const palette = 'output/palette.png';
-  const sample = inOutput(frames.filter((_, index) => index % 15 === 0));
+  const sample = inOutput(frames.filter((_, index) => index % 10 === 0));
   execFileSync('convert', [
     ...sample,
     '-append',
@@ -52,8 +52,6 @@ test('the tutorial, animated, in under 1 MB', async () => {
     '+dither',
     '-remap',
     palette,
-    '-fuzz',
-    '4%',
     '-layers',
     'Optimize',
     gif,
