@@ -51,7 +51,8 @@ function hasOneMore(longer: string, shorter: string): boolean {
 
 /** A paste or an autofill is split at once. Typed text is left alone, so the caret stays put. */
 export function withNumberText(entry: PhoneEntry, text: string): PhoneEntry {
-  if (Math.abs(text.length - entry.number.length) === 1) return { ...entry, number: text };
+  const isKeystroke = hasOneMore(text, entry.number) || hasOneMore(entry.number, text);
+  if (isKeystroke) return { ...entry, number: text };
   // A paste may bring its label along, as in "Tél : 034…".
   const number = text.replace(/^[^\d+(]+(?=[\d+(])/, '');
   const full = findFullNumber(number, entry.prefix);
